@@ -1,0 +1,56 @@
+import { DAY_MS } from '../time';
+
+export const PLAN_TIERS = ['small', 'medium', 'large', 'enterprise'] as const;
+export type PlanTier = (typeof PLAN_TIERS)[number];
+
+export const AGENCY_STATUSES = ['trial', 'active', 'past_due', 'cancelled'] as const;
+export type AgencyStatus = (typeof AGENCY_STATUSES)[number];
+
+/** Null means unlimited. */
+export const SEAT_LIMITS: Record<PlanTier, number | null> = {
+  small: 20,
+  medium: 50,
+  large: 100,
+  enterprise: null,
+};
+
+const TRIAL_DURATION_MS = 14 * DAY_MS;
+
+export interface Agency {
+  id: string;
+  name: string;
+  timezone: string;
+  status: AgencyStatus;
+  trialEndsAt: number;
+  planTier: PlanTier;
+  /** Null means unlimited. */
+  seatLimit: number | null;
+  billingCustomerId: string | null;
+  /** Start of the grace period; null unless `status` is `past_due`. */
+  pastDueAt: number | null;
+  /** A plan request that the operator has not confirmed. */
+  requestedTier: PlanTier | null;
+  /** When the scheduled job next processes this agency. */
+  nextActionAt: number | null;
+  createdAt: number;
+}
+
+export function buildTrialAgency(
+  { id, name, timezone }: Pick<Agency, 'id' | 'name' | 'timezone'>,
+  now: number,
+): Agency {
+  return {
+    id,
+    name,
+    timezone,
+    status: 'trial',
+    trialEndsAt: now + TRIAL_DURATION_MS,
+    planTier: 'small',
+    seatLimit: SEAT_LIMITS.small,
+    billingCustomerId: null,
+    pastDueAt: null,
+    requestedTier: null,
+    nextActionAt: now + TRIAL_DURATION_MS,
+    createdAt: now,
+  };
+}

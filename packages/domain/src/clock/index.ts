@@ -1,0 +1,4 @@
+export * from './attendanceReport';
+export * from './callables';
+export * from './clockEvent';
+export * from './shiftNote';

@@ -1,0 +1,5 @@
+export * from './callableDefinition';
+export * from './callables';
+export * from './fields';
+export * from './limits';
+export * from './refusalReasons';

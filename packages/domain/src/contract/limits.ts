@@ -1,0 +1,15 @@
+export const LIMITS = {
+  nameLength: 100,
+  addressLength: 300,
+  textLength: 2000,
+  emailLength: 254,
+  minPasswordLength: 8,
+  maxPasswordLength: 128,
+  importRowCount: 500,
+  importByteCount: 200_000,
+  inviteEmailsPerDay: 1000,
+  signInLinksPerHour: 5,
+  registrationsPerHour: 30,
+  exportDayCount: 366,
+  exportLineCount: 50_000,
+} as const;

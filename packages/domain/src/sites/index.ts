@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './distance';
+export * from './site';
+export * from './parseCoordinates';

@@ -1,0 +1,104 @@
+import moment from 'moment-timezone';
+
+import type { Interval } from './durations';
+
+/** `YYYY-MM-DD`, with no time zone. */
+export type LocalDate = string;
+/** `HH:mm`, with no time zone. */
+export type LocalTime = string;
+/** `YYYY-MM-DDTHH:mm`, with no time zone. */
+export type LocalDateTime = string;
+
+/** A range of local dates; both ends are inclusive. */
+export interface DateRange {
+  fromDate: LocalDate;
+  toDate: LocalDate;
+}
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
+
+export function isValidTimezone(timezone: string): boolean {
+  return moment.tz.names().includes(timezone);
+}
+
+/** Returns the IANA zones that belong to a country, which excludes aliases such as `GB`. */
+export function listTimezones(): string[] {
+  const timezones = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  return [...new Set(timezones)].sort();
+}
+
+export function isValidLocalDate(value: string): boolean {
+  return moment.utc(value, DATE_FORMAT, true).isValid();
+}
+
+export function isValidLocalDateTime(value: string): boolean {
+  const parsedValue = moment.utc(value, DATE_TIME_FORMAT, true);
+  // Strict parsing accepts hour 24; the round trip rejects it.
+  return parsedValue.isValid() && parsedValue.format(DATE_TIME_FORMAT) === value;
+}
+
+export function getLocalDate(instant: number, timezone: string): LocalDate {
+  return moment.tz(instant, timezone).format(DATE_FORMAT);
+}
+
+export function getLocalTime(instant: number, timezone: string): LocalTime {
+  return moment.tz(instant, timezone).format('HH:mm');
+}
+
+export function getLocalDateTime(instant: number, timezone: string): LocalDateTime {
+  return moment.tz(instant, timezone).format(DATE_TIME_FORMAT);
+}
+
+/** A nonexistent local time moves forward by the gap; an ambiguous one is its first occurrence. */
+export function getInstant(localDateTime: LocalDateTime, timezone: string): number {
+  return moment.tz(localDateTime, DATE_TIME_FORMAT, timezone).valueOf();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return moment.utc(date).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+/** Adds to the zone-free value, which keeps the wall time across DST transitions. */
+export function addDaysToDateTime(localDateTime: LocalDateTime, dayCount: number): LocalDateTime {
+  return moment.utc(localDateTime).add(dayCount, 'days').format(DATE_TIME_FORMAT);
+}
+
+/** Returns `toDate - fromDate` in days. */
+export function countDaysBetween(fromDate: LocalDate, toDate: LocalDate): number {
+  return moment.utc(toDate).diff(moment.utc(fromDate), 'days');
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(date: LocalDate): number {
+  return moment.utc(date).isoWeekday();
+}
+
+/** Returns the Monday of the week that contains `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, 1 - getIsoWeekday(date));
+}
+
+export function getWeekRange(date: LocalDate): DateRange {
+  const fromDate = getWeekStart(date);
+  return { fromDate, toDate: addDays(fromDate, 6) };
+}
+
+export function getMonthRange(date: LocalDate): DateRange {
+  return {
+    fromDate: moment.utc(date).startOf('month').format(DATE_FORMAT),
+    toDate: moment.utc(date).endOf('month').format(DATE_FORMAT),
+  };
+}
+
+export function listDates({ fromDate, toDate }: DateRange): LocalDate[] {
+  const dayCount = countDaysBetween(fromDate, toDate) + 1;
+  return Array.from({ length: dayCount }, (_, dayIndex) => addDays(fromDate, dayIndex));
+}
+
+export function getDayBounds(date: LocalDate, timezone: string): Interval {
+  return {
+    startAt: getInstant(`${date}T00:00`, timezone),
+    endAt: getInstant(`${addDays(date, 1)}T00:00`, timezone),
+  };
+}

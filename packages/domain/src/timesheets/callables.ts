@@ -1,0 +1,3 @@
+import type { AgencyCallableDefinitions } from '../contract/callableDefinition';
+
+export const timesheetCallables = {} satisfies AgencyCallableDefinitions;
