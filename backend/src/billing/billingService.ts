@@ -1,0 +1,19 @@
+import type { Agency, AgencyStatus, PlanTier } from '@dutymark/domain';
+
+export interface Plan {
+  status: AgencyStatus;
+  tier: PlanTier;
+}
+
+/** `pending`: the request is accepted and takes effect when the operator confirms it. */
+export type SubscriptionOutcome = 'active' | 'pending' | 'refused';
+
+export interface BillingService {
+  getPlan(agency: Agency): Promise<Plan>;
+  startSubscription(
+    agency: Agency,
+    tier: PlanTier,
+    ownerEmail: string,
+  ): Promise<SubscriptionOutcome>;
+  manageUrl(agency: Agency): Promise<string>;
+}

@@ -1,0 +1,3 @@
+export { archiveSite } from './archiveSite';
+export { restoreSite } from './restoreSite';
+export { saveSite } from './saveSite';
