@@ -1,0 +1,4 @@
+export * from './FormError';
+export * from './FormInput';
+export * from './useDiscardGuard';
+export * from './useSchemaForm';

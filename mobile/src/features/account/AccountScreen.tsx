@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function AccountScreen() {
+  return <Screen header={<NavigationBar title="Account" />}>{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function DeleteAccountScreen() {
+  return <Screen header={<NavigationBar title="DeleteAccount" />}>{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function ClockScreen() {
+  return <Screen header={<NavigationBar title="Clock" />}>{null}</Screen>;
+}

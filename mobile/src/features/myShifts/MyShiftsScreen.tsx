@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function MyShiftsScreen() {
+  return <Screen header={<NavigationBar title="MyShifts" />}>{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function CopyWeekScreen() {
+  return <Screen header={<NavigationBar title="CopyWeek" />}>{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function ScheduleScreen() {
+  return <Screen header={<NavigationBar title="Schedule" />}>{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function ShiftFormScreen() {
+  return <Screen header={<NavigationBar title="ShiftForm" />}>{null}</Screen>;
+}

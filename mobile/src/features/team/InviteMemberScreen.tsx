@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function InviteMemberScreen() {
+  return <Screen header={<NavigationBar title="InviteMember" />}>{null}</Screen>;
+}

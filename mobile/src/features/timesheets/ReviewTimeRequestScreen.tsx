@@ -1,0 +1,6 @@
+import { NavigationBar, Screen } from '../../ui';
+
+// SCAFFOLD
+export function ReviewTimeRequestScreen() {
+  return <Screen header={<NavigationBar title="ReviewTimeRequest" />}>{null}</Screen>;
+}
