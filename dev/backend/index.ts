@@ -1,0 +1,29 @@
+import { createFunctions } from '@dutymark/backend/src/createFunctions';
+import { onCall } from 'firebase-functions/https';
+
+import { listReceivedEmails } from '../fakes/server/receivedEmails';
+import { billingControls } from './billingControls';
+import { devDependencies } from './devDependencies';
+
+const { firestore, pushSender, timeProvider } = devDependencies;
+const functions = createFunctions(() => devDependencies);
+
+export default {
+  ...functions,
+  ...billingControls,
+
+  setDevClock: onCall<{ now?: number | null } | null>(({ data }) =>
+    timeProvider.setNow(data?.now ?? null),
+  ),
+
+  runDevJobs: onCall({ timeoutSeconds: 300 }, () =>
+    functions.runScheduledJobs.run({ scheduleTime: new Date().toISOString() }),
+  ),
+
+  listDevDeliveries: onCall(async () => ({
+    emails: await listReceivedEmails(firestore),
+    pushes: await pushSender.listPushes(),
+  })),
+
+  listDevPushes: onCall<{ token: string }>(({ data }) => pushSender.listPushes(data.token)),
+};

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export async function seedDemoAgency(): Promise<void> {}

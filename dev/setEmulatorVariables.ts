@@ -1,0 +1,3 @@
+import { EMULATOR_VARIABLES } from './environment';
+
+Object.assign(process.env, EMULATOR_VARIABLES);
