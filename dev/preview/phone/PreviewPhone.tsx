@@ -1,12 +1,12 @@
 import { App } from '@dutymark/mobile/src/App';
-import { TextInput, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { patchBrowserBehavior } from './patchBrowserBehavior';
 import { previewServices } from './previewServices';
 import { SYSTEM_BAR_INSETS, SystemBars } from './SystemBars';
 
-// `BottomSheetTextInput` calls this React Native method on blur; react-native-web lacks it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+patchBrowserBehavior();
 
 export function PreviewPhone() {
   const { width, height } = useWindowDimensions();

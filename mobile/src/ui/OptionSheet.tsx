@@ -2,7 +2,7 @@ import { spacing } from '@dutymark/theme';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,7 +37,40 @@ interface OptionSheetProps<Value> {
   header?: ReactNode;
 }
 
+interface SearchableOptionsProps<Value> {
+  options: Option<Value>[];
+  renderOption: (option: Option<Value>) => ReactElement;
+}
+
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
+
+function SearchableOptions<Value>({ options, renderOption }: SearchableOptionsProps<Value>) {
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
+      <BottomSheetFlatList
+        data={options.filter(({ label, description = '' }) =>
+          isSearchMatch(`${label} ${description}`, searchText),
+        )}
+        keyExtractor={(option: Option<Value>) => String(option.value)}
+        renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title="No matches"
+            message="Check the spelling or try fewer words."
+          />
+        }
+        keyboardShouldPersistTaps="handled"
+        style={styles.options}
+        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
+      />
+    </>
+  );
+}
 
 /** Picks one option. A long list is virtualized and has a search field. */
 export function OptionSheet<Value extends string | number | null>({
@@ -50,17 +83,10 @@ export function OptionSheet<Value extends string | number | null>({
 }: OptionSheetProps<Value>) {
   const { colors } = useTheme();
   const { haptics } = useServices();
-  const insets = useSafeAreaInsets();
-  const [searchText, setSearchText] = useState('');
-
-  function closeSheet(): void {
-    setSearchText('');
-    headingProps.onClose();
-  }
 
   function selectOption(option: Option<Value>): void {
     haptics.playEffect('selection');
-    closeSheet();
+    headingProps.onClose();
     onSelect(option.value);
   }
 
@@ -90,7 +116,7 @@ export function OptionSheet<Value extends string | number | null>({
   }
 
   return (
-    <SheetModal isOpen={isOpen} onClose={closeSheet} isFullHeight>
+    <SheetModal isOpen={isOpen} onClose={headingProps.onClose} isFullHeight>
       <Column
         role="dialog"
         aria-modal
@@ -99,27 +125,9 @@ export function OptionSheet<Value extends string | number | null>({
         isFlexible
         style={styles.content}
       >
-        <SheetHeading {...headingProps} onClose={closeSheet} />
+        <SheetHeading {...headingProps} />
         {header}
-        <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
-        <BottomSheetFlatList
-          data={options.filter(({ label, description = '' }) =>
-            isSearchMatch(`${label} ${description}`, searchText),
-          )}
-          keyExtractor={(option: Option<Value>) => String(option.value)}
-          renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              tone="neutral"
-              title="No matches"
-              message="Check the spelling or try fewer words."
-            />
-          }
-          keyboardShouldPersistTaps="handled"
-          style={styles.options}
-          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
-        />
+        <SearchableOptions options={options} renderOption={renderOption} />
       </Column>
     </SheetModal>
   );

@@ -35,6 +35,7 @@ export function SheetHeading({ title, subtitle, onClose }: SheetHeadingProps) {
 /**
  * A bottom sheet for short forms and menus. Its children unmount when it closes, so keep form
  * state in the component that renders the sheet; typed text then survives a dismissal.
+ * Use `FormInput` for text: props reach the sheet's portal one render late, which drops keystrokes.
  */
 export function Sheet({
   title,
