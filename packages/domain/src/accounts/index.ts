@@ -1,2 +1,3 @@
 export * from './callables';
+export * from './links';
 export * from './user';
