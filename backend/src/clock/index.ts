@@ -1,1 +1,5 @@
-export {};
+export { addNote } from './addNote';
+export { clockIn } from './clockIn';
+export { clockOut } from './clockOut';
+export { createAttendanceReport } from './createAttendanceReport';
+export { rejectAttendanceReport } from './rejectAttendanceReport';

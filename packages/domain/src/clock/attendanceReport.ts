@@ -12,6 +12,18 @@ export const ATTENDANCE_REPORT_CAUSES = [
 ] as const;
 export type AttendanceReportCause = (typeof ATTENDANCE_REPORT_CAUSES)[number];
 
+/** Display text of each cause, for screens and alerts. */
+export const ATTENDANCE_REPORT_CAUSE_LABELS: Record<AttendanceReportCause, string> = {
+  offline: 'The phone had no connection',
+  permission_denied: 'Location access wasn’t allowed',
+  approximate_location: 'Precise location was off',
+  location_disabled: 'Location was switched off',
+  no_fix: 'The phone couldn’t find its location',
+  location_mocked: 'The phone reported a simulated location',
+  low_accuracy: 'The location wasn’t accurate enough',
+  outside_geofence: 'The phone was too far from the site',
+};
+
 /** A worker's unverified statement. It is not a clock event and adds no verified minute. */
 export interface AttendanceReport {
   id: string;
