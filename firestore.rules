@@ -8,6 +8,11 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == userId;
     }
 
+    // An ID token stays valid for up to an hour after revocation; `minAuthTime` excludes it.
+    function isSignedInSince(minAuthTime) {
+      return request.auth.token.auth_time * 1000 >= minAuthTime;
+    }
+
     function changesOnly(fields) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
@@ -19,6 +24,7 @@ service cloud.firestore {
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
+        && isSignedInSince(resource.data.get('minAuthTime', 0))
         && changesOnly(['name', 'pushToken'])
         && isText(request.resource.data.name, 100)
         && (request.resource.data.pushToken == null || isText(request.resource.data.pushToken, 4096));
@@ -34,11 +40,10 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/agencies/$(agencyId)/memberships/$(request.auth.uid)).data;
       }
 
-      // An ID token stays valid for up to an hour after revocation; `minAuthTime` excludes it.
       function isMember() {
         return request.auth != null
           && getMembership().status == 'active'
-          && request.auth.token.auth_time * 1000 >= getMembership().minAuthTime;
+          && isSignedInSince(getMembership().get('minAuthTime', 0));
       }
 
       function isAdminOrUser(userId) {
