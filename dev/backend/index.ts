@@ -1,4 +1,5 @@
 import { createFunctions } from '@dutymark/backend/src/createFunctions';
+import { getDocuments } from '@dutymark/backend/src/platform/documents';
 import { onCall } from 'firebase-functions/https';
 
 import { listReceivedEmails } from '../fakes/server/receivedEmails';
@@ -26,4 +27,8 @@ export default {
   })),
 
   listDevPushes: onCall<{ token: string }>(({ data }) => pushSender.listPushes(data.token)),
+
+  listDevAgencies: onCall(() => firestore.collection('agencies').get().then(getDocuments)),
+
+  listDevSites: onCall(() => firestore.collectionGroup('sites').get().then(getDocuments)),
 };
