@@ -1,18 +1,18 @@
 import type { Coordinates } from './site';
 
-const DECIMAL = String.raw`-?\d{1,3}(?:\.\d+)?`;
+// The latitude needs a fraction, so that a house number such as "Flat 2/1, 14" is not a match.
+const LATITUDE = String.raw`-?\d{1,2}\.\d+`;
+const LONGITUDE = String.raw`-?\d{1,3}(?:\.\d+)?`;
 const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?)\s*°\s*(?:([\d.]+)\s*['′’]\s*)?(?:([\d.]+)\s*["″”]\s*)?`;
 
 // In order of priority. A Google Maps link has the pin in `!3d…!4d…` and the viewport after `@`.
 const DECIMAL_PAIR_PATTERNS = [
-  new RegExp(`!3d(${DECIMAL})!4d(${DECIMAL})`),
-  new RegExp(`mlat=(${DECIMAL})&mlon=(${DECIMAL})`),
-  new RegExp(
-    String.raw`(?:geo:|[?&](?:q|query|ll|coordinate|destination|daddr)=|[@/])(${DECIMAL}),[\s+]*(${DECIMAL})`,
-  ),
-  // The latitude needs a fraction, so that a house number such as "12, 14" is not a match.
-  new RegExp(String.raw`^\(?(-?\d{1,2}\.\d+)\s*[,;\s]\s*(${DECIMAL})\)?$`),
-];
+  `!3d(${LATITUDE})!4d(${LONGITUDE})`,
+  `mlat=(${LATITUDE})&mlon=(${LONGITUDE})`,
+  String.raw`[?&](?:q|query|ll|coordinate|destination|daddr)=(${LATITUDE}),[\s+]*(${LONGITUDE})`,
+  String.raw`(?:geo:|[@/])(${LATITUDE}),[\s+]*(${LONGITUDE})`,
+  String.raw`^\(?(${LATITUDE})\s*[,;\s]\s*(${LONGITUDE})\)?$`,
+].map((source) => new RegExp(source));
 const HEMISPHERE_PAIR_PATTERN = new RegExp(String.raw`^${ANGLE}([NS])[,\s]*${ANGLE}([EW])$`, 'i');
 
 function parseAngle([degrees, minutes = '0', seconds = '0', hemisphere = '']: string[]): number {
