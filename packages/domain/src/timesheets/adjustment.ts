@@ -1,5 +1,8 @@
-import type { LocalDate } from '../time';
+import { formatDuration, type LocalDate } from '../time';
 import type { TimesheetLine } from './timesheetLine';
+
+/** Covers the longest shift with an early clock-in and a clock-out at the auto clock-out limit. */
+export const MAX_ADJUSTMENT_MIN = 60 * 60;
 
 /** Append-only. */
 export interface Adjustment {
@@ -30,4 +33,11 @@ export function applyAdjustment(
       line.adjustmentReason === null ? reason : `${line.adjustmentReason}; ${reason}`,
     revision: line.revision + 1,
   };
+}
+
+/** Gives "−30 min" or "+8h 30m". */
+export function formatAdjustment(adjustmentMin: number): string {
+  const absoluteMin = Math.abs(adjustmentMin);
+  const duration = absoluteMin < 60 ? `${absoluteMin} min` : formatDuration(absoluteMin);
+  return `${adjustmentMin < 0 ? '−' : '+'}${duration}`;
 }

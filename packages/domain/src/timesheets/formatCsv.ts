@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+import type { DateRange } from '../time';
+
 /** A string is a text cell. `{ numeric }` is a preformatted number, such as "-0.50". */
 export type CsvCell = string | number | { numeric: string } | null;
 
@@ -18,4 +20,8 @@ function serializeCell(cell: CsvCell): string | number | null {
 export function formatCsv(header: string[], rows: CsvCell[][]): string {
   const serializedRows = rows.map((row) => row.map(serializeCell));
   return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...serializedRows])}\r\n`;
+}
+
+export function formatCsvFileName(prefix: string, { fromDate, toDate }: DateRange): string {
+  return `${prefix}-${fromDate}-to-${toDate}.csv`;
 }

@@ -26,6 +26,8 @@ export interface TimesheetLine extends Interval {
   flags: ShiftFlag[];
   /** True from clock-in until the shift closes. An open line cannot be adjusted or approved. */
   isOpen: boolean;
+  /** Whether an admin has seen the flags while resolving a time request. */
+  isReviewed: boolean;
   status: 'draft' | 'approved';
   approvedBy: string | null;
   approvedAt: number | null;
@@ -39,11 +41,34 @@ export function getPayableMin(line: Pick<TimesheetLine, 'verifiedMin' | 'adjustm
   return line.verifiedMin + line.adjustmentMin;
 }
 
+const INITIAL_DRAFT_FIELDS = {
+  adjustmentMin: 0,
+  adjustmentReason: null,
+  isReviewed: false,
+  status: 'draft',
+  approvedBy: null,
+  approvedAt: null,
+  revision: 1,
+} as const;
+
+export function isApprovable({ status, isOpen }: TimesheetLine): boolean {
+  return status === 'draft' && !isOpen;
+}
+
+/** Orders by `workDate`, then by scheduled start. */
+export function compareLines(first: TimesheetLine, second: TimesheetLine): number {
+  if (first.workDate === second.workDate) {
+    return first.startAt - second.startAt;
+  }
+  return first.workDate < second.workDate ? -1 : 1;
+}
+
 /** Returns revision 1 of the draft line for a clocked-in, completed or missed `shift`. */
 export function buildTimesheetLine(shift: AssignedShift): TimesheetLine {
   const { clockInAt, clockOutAt } = shift;
   const isClosed = clockInAt !== null && clockOutAt !== null;
   return {
+    ...INITIAL_DRAFT_FIELDS,
     id: shift.id,
     agencyId: shift.agencyId,
     shiftId: shift.id,
@@ -61,14 +86,29 @@ export function buildTimesheetLine(shift: AssignedShift): TimesheetLine {
     verifiedMin: isClosed
       ? Math.max(0, getDurationMin({ startAt: clockInAt, endAt: clockOutAt }))
       : 0,
-    adjustmentMin: 0,
-    adjustmentReason: null,
     flags: shift.flags,
     isOpen: shift.status === 'clocked_in',
-    status: 'draft',
-    approvedBy: null,
-    approvedAt: null,
     correctedLineId: null,
-    revision: 1,
+  };
+}
+
+/** Returns an empty draft line, dated `workDate`, that corrects `approvedLine`. */
+export function buildCorrectionLine(
+  approvedLine: TimesheetLine,
+  id: string,
+  workDate: LocalDate,
+): TimesheetLine {
+  return {
+    ...approvedLine,
+    ...INITIAL_DRAFT_FIELDS,
+    id,
+    workDate,
+    periodStart: getWeekStart(workDate),
+    clockInAt: null,
+    clockOutAt: null,
+    scheduledMin: 0,
+    verifiedMin: 0,
+    flags: [],
+    correctedLineId: approvedLine.id,
   };
 }

@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import { getShiftStatus, isApprovable, isAssigned, type TimeRequest } from '@dutymark/domain';
+
+import { markShiftMissed } from '../clock/markShiftMissed';
+import { readDocuments, requireDocument } from '../platform/documents';
+import type { AgencyHandler } from '../platform/handler';
+import { createRefusal } from '../platform/refusal';
+import { runIdempotentTransaction } from '../platform/transactions';
+import { listActiveAdmins } from '../team/listActiveAdmins';
+import { buildTimeRequestAlert } from './timesheetMessages';
+
+export const createTimeRequest: AgencyHandler<'createTimeRequest'> = async (
+  { idempotencyKey, shiftId, claimedMin, claimedTimes, reason },
+  context,
+) => {
+  const { collections, member, now } = context;
+  const admins = await listActiveAdmins(context);
+  const lineReference = collections.timesheetLines.doc(shiftId);
+  const pendingRequestsQuery = collections.timeRequests
+    .where('shiftId', '==', shiftId)
+    .where('status', '==', 'pending');
+
+  return runIdempotentTransaction(context, idempotencyKey, async (transaction, queueMessage) => {
+    const [[storedShift, line], pendingRequests] = await Promise.all([
+      readDocuments(transaction, [collections.shifts.doc(shiftId), lineReference]),
+      transaction.get(pendingRequestsQuery),
+    ]);
+    const shift = REQUIRE_OWN;
+    const status = getShiftStatus(shift, now);
+    if (line === undefined && status !== 'missed') {
+      throw createRefusal(
+        status === 'cancelled' ? 'shift_cancelled' : 'line_open',
+        `Shift "${shiftId}" has status "${status}" and no timesheet line.`,
+      );
+    }
+    if (!pendingRequests.empty) {
+      throw createRefusal('request_pending', `Shift "${shiftId}" has a pending time request.`);
+    }
+
+    if (line === undefined) {
+      markShiftMissed(transaction, context, shift);
+    } else if (isApprovable(line)) {
+      // An approval that expects the previous revision skips the line.
+      transaction.update(lineReference, { revision: line.revision + 1 });
+    }
+    const { agencyId, staffUserId, staffName, siteId, siteName, workDate } = shift;
+    const timeRequest: TimeRequest = {
+      id: randomUUID(),
+      agencyId,
+      shiftId,
+      staffUserId,
+      staffName,
+      siteId,
+      siteName,
+      workDate,
+      claimedMin,
+      claimedTimes: claimedTimes ?? null,
+      reason,
+      status: 'pending',
+      adjustmentMin: null,
+      reply: null,
+      resolvedByName: null,
+      resolvedAt: null,
+      createdAt: now,
+    };
+    transaction.create(collections.timeRequests.doc(timeRequest.id), timeRequest);
+    for (const admin of admins) {
+      queueMessage(buildTimeRequestAlert(timeRequest, admin.userId));
+    }
+    return { timeRequestId: timeRequest.id };
+  });
+};

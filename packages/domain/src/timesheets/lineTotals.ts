@@ -1,0 +1,46 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
+import { getPayableMin, type TimesheetLine } from './timesheetLine';
+
+export interface LineTotals {
+  scheduledMin: number;
+  verifiedMin: number;
+  adjustmentMin: number;
+  payableMin: number;
+}
+
+/** The totals of one worker or one site. */
+export interface GroupTotals extends LineTotals {
+  id: string;
+  name: string;
+}
+
+const GROUP_FIELDS = {
+  staff: { idField: 'staffUserId', nameField: 'staffName' },
+  site: { idField: 'siteId', nameField: 'siteName' },
+} as const;
+
+export type LineGrouping = keyof typeof GROUP_FIELDS;
+
+export function sumLines(lines: TimesheetLine[]): LineTotals {
+  return {
+    scheduledMin: sumBy(lines, (line) => line.scheduledMin),
+    verifiedMin: sumBy(lines, (line) => line.verifiedMin),
+    adjustmentMin: sumBy(lines, (line) => line.adjustmentMin),
+    payableMin: sumBy(lines, getPayableMin),
+  };
+}
+
+/** Groups by id and orders by name. A renamed worker or site has the name on its latest shift. */
+export function sumLinesByGroup(lines: TimesheetLine[], grouping: LineGrouping): GroupTotals[] {
+  const { idField, nameField } = GROUP_FIELDS[grouping];
+  // The prefix keeps an id such as `constructor` from matching an inherited property.
+  return Object.values(groupBy(lines, (line) => `id:${line[idField]}`))
+    .map((groupLines) => {
+      const latestLine = groupLines.reduce((latest, line) =>
+        line.startAt > latest.startAt ? line : latest,
+      );
+      return { id: latestLine[idField], name: latestLine[nameField], ...sumLines(groupLines) };
+    })
+    .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+}

@@ -1,0 +1,49 @@
+import moment from 'moment-timezone';
+
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../time';
+
+/** One period of a pay cycle, which repeats monthly or else at the period's length in days. */
+export interface PayPeriod extends DateRange {
+  isMonthly: boolean;
+}
+
+const SHORTEST_MONTH_DAY_COUNT = 28;
+
+function addMonths(date: LocalDate, monthCount: number): LocalDate {
+  return moment.utc(date).add(monthCount, 'months').format(moment.HTML5_FMT.DATE);
+}
+
+export function countDays({ fromDate, toDate }: DateRange): number {
+  return countDaysBetween(fromDate, toDate) + 1;
+}
+
+/** A range such as 26 January to 25 February is monthly; a range of 28 days is four-weekly. */
+export function buildPayPeriod(range: DateRange): PayPeriod {
+  const isMonthly =
+    countDays(range) > SHORTEST_MONTH_DAY_COUNT &&
+    moment.utc(range.fromDate).date() <= SHORTEST_MONTH_DAY_COUNT &&
+    addMonths(range.fromDate, 1) === addDays(range.toDate, 1);
+  return { ...range, isMonthly };
+}
+
+/** Returns the period that is `offset` periods after `period` in the same cycle. */
+export function offsetPayPeriod(period: PayPeriod, offset: number): PayPeriod {
+  const getStartDate = (index: number) =>
+    period.isMonthly
+      ? addMonths(period.fromDate, index)
+      : addDays(period.fromDate, index * countDays(period));
+  return {
+    ...period,
+    fromDate: getStartDate(offset),
+    toDate: addDays(getStartDate(offset + 1), -1),
+  };
+}
+
+/** Returns the period that contains `date` in the cycle of `period`. */
+export function findPayPeriod(period: PayPeriod, date: LocalDate): PayPeriod {
+  const offset = period.isMonthly
+    ? moment.utc(date).startOf('month').diff(moment.utc(period.fromDate).startOf('month'), 'months')
+    : Math.floor(countDaysBetween(period.fromDate, date) / countDays(period));
+  const candidate = offsetPayPeriod(period, offset);
+  return candidate.fromDate <= date ? candidate : offsetPayPeriod(candidate, -1);
+}

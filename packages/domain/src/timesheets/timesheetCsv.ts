@@ -1,0 +1,70 @@
+import { memoize } from 'es-toolkit';
+
+import { SHIFT_FLAG_LABELS } from '../shifts/shiftFlags';
+import { getLocalDateTime } from '../time';
+import { formatCsv, type CsvCell } from './formatCsv';
+import type { GroupTotals, LineTotals } from './lineTotals';
+import type { TimesheetLine } from './timesheetLine';
+
+const TIMESHEET_HEADER = [
+  'Staff',
+  'Site',
+  'Date',
+  'Scheduled start',
+  'Scheduled end',
+  'Clock-in',
+  'Clock-out',
+  'Verified hours',
+  'Adjustment (min)',
+  'Reason',
+  'Flags',
+];
+
+const TOTALS_HEADER = ['Verified (min)', 'Adjustment (min)', 'Payable (min)', 'Payable hours'];
+
+function formatHoursCell(durationMin: number): CsvCell {
+  return { numeric: (durationMin / 60).toFixed(2) };
+}
+
+function listTotalsCells({ verifiedMin, adjustmentMin, payableMin }: LineTotals): CsvCell[] {
+  return [verifiedMin, adjustmentMin, payableMin, formatHoursCell(payableMin)];
+}
+
+export function formatTimesheetCsv(lines: TimesheetLine[], timezone: string): string {
+  // Many lines share their scheduled times, and zone conversion is the slowest step of a row.
+  const formatInstant = memoize((instant: number | null) =>
+    instant === null ? null : getLocalDateTime(instant, timezone).replace('T', ' '),
+  );
+  return formatCsv(
+    TIMESHEET_HEADER,
+    lines.map((line) => [
+      line.staffName,
+      line.siteName,
+      line.workDate,
+      formatInstant(line.startAt),
+      formatInstant(line.endAt),
+      formatInstant(line.clockInAt),
+      formatInstant(line.clockOutAt),
+      formatHoursCell(line.verifiedMin),
+      line.adjustmentMin,
+      line.adjustmentReason,
+      line.flags.map((flag) => SHIFT_FLAG_LABELS[flag]).join('; '),
+    ]),
+  );
+}
+
+export function formatPayrollSummaryCsv(
+  workers: (GroupTotals & { payrollId: string | null })[],
+): string {
+  return formatCsv(
+    ['Staff', 'Payroll ID', ...TOTALS_HEADER],
+    workers.map((worker) => [worker.name, worker.payrollId, ...listTotalsCells(worker)]),
+  );
+}
+
+export function formatSiteSummaryCsv(sites: GroupTotals[]): string {
+  return formatCsv(
+    ['Site', 'Scheduled (min)', ...TOTALS_HEADER],
+    sites.map((site) => [site.name, site.scheduledMin, ...listTotalsCells(site)]),
+  );
+}
