@@ -24,6 +24,7 @@ interface ExpiringDocument {
 /** The document id is the token's hash. */
 interface SignInToken extends ExpiringDocument {
   userId: string;
+  isPasswordReset: boolean;
   expiresAt: number;
   usedAt: number | null;
 }

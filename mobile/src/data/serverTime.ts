@@ -7,6 +7,8 @@ import { useServices } from '../services/ServicesContext';
 import { callFunction } from './callFunction';
 import { PERSISTED_KEY_PREFIX } from './queryCache';
 
+export const CLOCK_OFFSET_QUERY_KEY = [PERSISTED_KEY_PREFIX, 'clockOffsetMs'];
+
 /** Server time minus device time. */
 let clockOffsetMs = 0;
 
@@ -44,7 +46,7 @@ export function useNow(resolutionMs = MINUTE_MS): number {
 export function useServerTimeSync(): boolean {
   const { functions } = useServices().firebase;
   const { data: measuredOffsetMs, errorUpdateCount } = useQuery({
-    queryKey: [PERSISTED_KEY_PREFIX, 'clockOffsetMs'],
+    queryKey: CLOCK_OFFSET_QUERY_KEY,
     async queryFn() {
       const { now } = await callFunction(functions, 'getServerTime', {});
       // A cold start delays the request, not the response, so the midpoint would be less accurate.
