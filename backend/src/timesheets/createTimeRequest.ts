@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getShiftStatus, isApprovable, isAssigned, type TimeRequest } from '@dutymark/domain';
+import { getShiftStatus, isApprovable, type TimeRequest } from '@dutymark/domain';
 
 import { markShiftMissed } from '../clock/markShiftMissed';
-import { readDocuments, requireDocument } from '../platform/documents';
+import { requireOwnShift } from '../clock/requireOwnShift';
+import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runIdempotentTransaction } from '../platform/transactions';
@@ -26,7 +27,7 @@ export const createTimeRequest: AgencyHandler<'createTimeRequest'> = async (
       readDocuments(transaction, [collections.shifts.doc(shiftId), lineReference]),
       transaction.get(pendingRequestsQuery),
     ]);
-    const shift = REQUIRE_OWN;
+    const shift = requireOwnShift(shiftId, storedShift, member);
     const status = getShiftStatus(shift, now);
     if (line === undefined && status !== 'missed') {
       throw createRefusal(

@@ -34,8 +34,7 @@ export function sumLines(lines: TimesheetLine[]): LineTotals {
 /** Groups by id and orders by name. A renamed worker or site has the name on its latest shift. */
 export function sumLinesByGroup(lines: TimesheetLine[], grouping: LineGrouping): GroupTotals[] {
   const { idField, nameField } = GROUP_FIELDS[grouping];
-  // The prefix keeps an id such as `constructor` from matching an inherited property.
-  return Object.values(groupBy(lines, (line) => `id:${line[idField]}`))
+  return Object.values(groupBy(lines, (line) => line[idField]))
     .map((groupLines) => {
       const latestLine = groupLines.reduce((latest, line) =>
         line.startAt > latest.startAt ? line : latest,
