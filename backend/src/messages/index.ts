@@ -1,1 +1,2 @@
-export {};
+export { sendMessage } from './sendMessage';
+export { setAlertEmail } from './setAlertEmail';

@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MESSAGE_KINDS, type Message } from '@dutymark/domain';
+import { MESSAGE_KINDS, type Message, type MessageContent } from '@dutymark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { AgencyScope } from '../platform/handler';
 
-export interface MessageDraft extends Pick<
-  Message,
-  'toUserId' | 'topic' | 'title' | 'body' | 'shiftId'
-> {
+export interface MessageDraft extends MessageContent {
   /** A deterministic id; the default is a random UUID. */
   id?: string;
   /** For topics `shift_change` and `shift_offer`: the earliest `startAt` of the affected shifts. */

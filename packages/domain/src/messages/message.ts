@@ -13,7 +13,7 @@ export const MESSAGE_KINDS = {
   adjustment: 'admin',
   time_request_decision: 'admin',
   report_rejection: 'admin',
-  // To an admin.
+  // To an admin. `isAdminAlert` relies on the suffix.
   late_alert: 'reminder',
   missed_alert: 'reminder',
   billing_alert: 'reminder',
@@ -39,9 +39,4 @@ export interface Message {
   readAt: number | null;
 }
 
-export interface PushPayload extends Pick<
-  Message,
-  'agencyId' | 'topic' | 'title' | 'body' | 'shiftId'
-> {
-  messageId: string;
-}
+export type MessageContent = Pick<Message, 'toUserId' | 'topic' | 'title' | 'body' | 'shiftId'>;

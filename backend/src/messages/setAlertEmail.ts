@@ -1,0 +1,9 @@
+import type { AgencyHandler } from '../platform/handler';
+
+export const setAlertEmail: AgencyHandler<'setAlertEmail'> = async (
+  { isEnabled },
+  { collections, member },
+) => {
+  await collections.memberships.doc(member.userId).update({ isAlertEmailEnabled: isEnabled });
+  return {};
+};

@@ -1,0 +1,73 @@
+import type { Role } from '@dutymark/domain';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+
+import { useCurrentAgency } from '../data/currentAgency';
+import {
+  useNotificationStatus,
+  useRequestNotificationPermission,
+} from '../data/notificationStatus';
+import { PERSISTED_KEY_PREFIX } from '../data/queryCache';
+import { Button, Card, Column, IconTile, Row, Text } from '../ui';
+
+const DISMISSAL_QUERY_KEY = [PERSISTED_KEY_PREFIX, 'isNotificationPromptDismissed'];
+
+const EXPLANATIONS: Record<Role, { title: string; message: string }> = {
+  staff: {
+    title: 'Never miss a clock-in',
+    message:
+      'Get a reminder an hour and 10 minutes before each shift, and if you forget to clock out.',
+  },
+  admin: {
+    title: 'Know when a shift needs you',
+    message: 'Get a notification when someone is late, misses a shift or can’t make it.',
+  },
+};
+
+/** Explains notifications before the system prompt, which the phone shows only once. */
+export function NotificationPrompt() {
+  const queryClient = useQueryClient();
+  const { title, message } = EXPLANATIONS[useCurrentAgency().member.role];
+  const status = useNotificationStatus();
+  const permissionRequest = useRequestNotificationPermission();
+  const { data: isDismissed } = useQuery<boolean>({
+    queryKey: DISMISSAL_QUERY_KEY,
+    queryFn: skipToken,
+  });
+
+  if (status?.permission !== 'undetermined' || isDismissed) {
+    return null;
+  }
+  return (
+    <Card gap="md">
+      <Row gap="md" align="flex-start">
+        <IconTile icon={BellRing} />
+        <Column isFlexible>
+          <Text role="heading" variant="subheading">
+            {title}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {message}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm">
+        <Button
+          label="Not now"
+          variant="secondary"
+          size="small"
+          isFlexible
+          onPress={() => queryClient.setQueryData(DISMISSAL_QUERY_KEY, true)}
+        />
+        <Button
+          label="Turn on"
+          accessibilityLabel="Turn on notifications"
+          size="small"
+          isFlexible
+          isBusy={permissionRequest.isPending}
+          onPress={permissionRequest.run}
+        />
+      </Row>
+    </Card>
+  );
+}
