@@ -1,0 +1,94 @@
+import {
+  formatDuration,
+  formatTime,
+  formatTimeRange,
+  getDurationMin,
+  type Shift,
+  type TimeFormat,
+} from '@dutymark/domain';
+import { useNavigation } from '@react-navigation/native';
+import Hand from 'lucide-react-native/icons/hand';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+
+import { AssigneeAvatar } from '../../components/AssigneeAvatar';
+import { FlagBadges } from '../../components/ShiftBadges';
+import { useCurrentAgency } from '../../data/currentAgency';
+import { Badge, ListRow, Text, type BadgeProps } from '../../ui';
+import { ElapsedTime } from './ElapsedTime';
+import { getShiftGroupKey, type ShiftGroupKey } from './shiftGroups';
+
+interface DashboardRowProps {
+  shift: Shift;
+  now: number;
+  actions: ReactNode;
+}
+
+function formatShiftTimes(shift: Shift, groupKey: ShiftGroupKey, timeFormat: TimeFormat): string {
+  if (groupKey === 'late') {
+    return formatTime(shift.startAt, timeFormat);
+  }
+  if (groupKey === 'clocked_in') {
+    return `until ${formatTime(shift.endAt, timeFormat)}`;
+  }
+  return formatTimeRange(shift, timeFormat);
+}
+
+function listBadges(shift: Shift, groupKey: ShiftGroupKey, now: number): BadgeProps[] {
+  const formatTimeSince = (startAt: number) =>
+    formatDuration(getDurationMin({ startAt, endAt: now }));
+  const badges: BadgeProps[] = [];
+  if (groupKey === 'absence_reported') {
+    badges.push({ label: 'Can’t make it', tone: 'danger', icon: UserX });
+  }
+  if (groupKey === 'unassigned' && shift.isOffered) {
+    badges.push({ label: 'Offered to staff', tone: 'info' });
+  }
+  if (groupKey === 'late') {
+    badges.push({ label: `${formatTimeSince(shift.startAt)} late`, tone: 'warning' });
+  }
+  if (groupKey === 'clocked_in' && now > shift.endAt) {
+    badges.push({ label: `${formatTimeSince(shift.endAt)} past the end`, tone: 'warning' });
+  }
+  if (shift.hasAttendanceReport && shift.clockInAt === null) {
+    const label = groupKey === 'missed' ? 'Says they were on site' : 'Says they’re on site';
+    badges.push({ label, tone: 'info', icon: Hand });
+  }
+  return badges;
+}
+
+function renderWorkedTime({ clockInAt, clockOutAt }: Shift): ReactNode {
+  if (clockInAt === null) {
+    return null;
+  }
+  if (clockOutAt === null) {
+    return <ElapsedTime startAt={clockInAt} />;
+  }
+  return (
+    <Text variant="bodyStrong" tone="neutral" isTabular>
+      {formatDuration(getDurationMin({ startAt: clockInAt, endAt: clockOutAt }))}
+    </Text>
+  );
+}
+
+export function DashboardRow({ shift, now, actions }: DashboardRowProps) {
+  const navigation = useNavigation();
+  const { timeFormat } = useCurrentAgency();
+  const groupKey = getShiftGroupKey(shift, now);
+  const badges = listBadges(shift, groupKey, now);
+
+  return (
+    <ListRow
+      title={shift.staffName ?? 'Nobody assigned'}
+      subtitle={`${shift.siteName} · ${formatShiftTimes(shift, groupKey, timeFormat)}`}
+      leading={<AssigneeAvatar shift={shift} />}
+      trailing={renderWorkedTime(shift)}
+      actions={actions}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    >
+      <FlagBadges flags={shift.flags}>
+        {badges.length > 0 && badges.map((badge) => <Badge key={badge.label} {...badge} />)}
+      </FlagBadges>
+    </ListRow>
+  );
+}

@@ -1,0 +1,39 @@
+import {
+  formatCoordinates,
+  formatDistance,
+  formatDuration,
+  type Shift,
+  type Site,
+} from '@dutymark/domain';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Coffee from 'lucide-react-native/icons/coffee';
+import MapPin from 'lucide-react-native/icons/map-pin';
+
+import { IconTile, ListRow, RowGroup, SectionHeading, Text } from '../../ui';
+
+export function ShiftInformation({ shift, site }: { shift: Shift; site: Site }) {
+  return (
+    <>
+      <SectionHeading title="Details" />
+      <RowGroup>
+        {shift.instructions !== null && (
+          <ListRow title="Instructions" leading={<IconTile icon={ClipboardList} />}>
+            <Text selectable>{shift.instructions}</Text>
+          </ListRow>
+        )}
+        {shift.unpaidBreakMin > 0 && (
+          <ListRow
+            title="Unpaid break"
+            subtitle={`${formatDuration(shift.unpaidBreakMin)}, deducted at clock-out`}
+            leading={<IconTile icon={Coffee} />}
+          />
+        )}
+        <ListRow
+          title={site.address}
+          subtitle={`${formatCoordinates(site)} · ${formatDistance(site.radiusM)} radius`}
+          leading={<IconTile icon={MapPin} />}
+        />
+      </RowGroup>
+    </>
+  );
+}
