@@ -4,5 +4,6 @@ export * from './callables';
 export * from './clockEvent';
 export * from './clockFlags';
 export * from './clockInRules';
+export * from './formatTimeOnShift';
 export * from './selectClockShift';
 export * from './shiftNote';
