@@ -23,9 +23,11 @@ export interface Shift extends Interval {
   /** Status at the last write. `getShiftStatus` gives the status at the current time. */
   status: ShiftStatus;
   seriesId: string | null;
+  /** Shared by a shift and its repeats in other weeks: series occurrences and week copies. */
+  recurrenceKey: string;
   /** Whether staff can claim this unassigned shift. */
   isOffered: boolean;
-  /** When an admin last edited the shift. */
+  /** When an admin last edited the details since the shift got its current assignee. */
   changedAt: number | null;
   clockInAt: number | null;
   clockOutAt: number | null;

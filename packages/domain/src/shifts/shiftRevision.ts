@@ -1,4 +1,4 @@
-import { getLocalDate } from '../time';
+import { getIsoWeekday, getLocalDate } from '../time';
 import type { Shift } from './shift';
 import { listUnhandledActions } from './shiftActions';
 
@@ -19,15 +19,17 @@ export function buildShift(
   fields: Pick<Shift, RequiredShiftField> & Partial<Shift>,
   timezone: string,
 ): Shift {
+  const workDate = getLocalDate(fields.startAt, timezone);
   const initialShift: Shift = {
     staffUserId: null,
     staffName: null,
     assignedAt: null,
-    workDate: getLocalDate(fields.startAt, timezone),
+    workDate,
     instructions: null,
     unpaidBreakMin: 0,
     status: 'scheduled',
     seriesId: null,
+    recurrenceKey: fields.seriesId ? `${fields.seriesId}_${getIsoWeekday(workDate)}` : fields.id,
     isOffered: false,
     changedAt: null,
     clockInAt: null,

@@ -1,0 +1,59 @@
+import {
+  buildShiftChangeMessages,
+  buildShiftOfferMessage,
+  getShiftStatus,
+  isAssigned,
+  listUrgentUserIds,
+  type ShiftChange,
+  type ShiftChangeResult,
+} from '@dutymark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { markShiftMissed } from '../clock/markShiftMissed';
+import type { AgencyScope } from '../platform/handler';
+import type { QueueMessage } from '../platform/transactions';
+import { writeShiftChanges } from './writeShiftChanges';
+
+async function listActiveStaffIds({ collections }: AgencyScope): Promise<string[]> {
+  const query = collections.memberships
+    .where('role', '==', 'staff')
+    .where('status', '==', 'active');
+  const snapshot = await query.select().get();
+  return snapshot.docs.map(({ id }) => id);
+}
+
+/** Stores an admin's `changes`, which are in time order, and sends each worker one message. */
+export async function writeScheduleChanges(
+  transaction: Transaction,
+  queueMessage: QueueMessage,
+  scope: AgencyScope,
+  changes: ShiftChange[],
+): Promise<ShiftChangeResult> {
+  const { agency, collections, now } = scope;
+  for (const { previous, current } of changes) {
+    if (isAssigned(current) && getShiftStatus(current, now) === 'missed') {
+      markShiftMissed(transaction, scope, current);
+    } else if (previous === null) {
+      transaction.create(collections.shifts.doc(current.id), current);
+    } else {
+      writeShiftChanges(transaction, scope, previous, current);
+    }
+  }
+
+  const changeMessages = buildShiftChangeMessages(changes, agency.timezone);
+  changeMessages.forEach(queueMessage);
+
+  const offerMessage = buildShiftOfferMessage(changes, agency.timezone);
+  if (offerMessage !== null) {
+    const notifiedUserIds = new Set(changeMessages.map(({ toUserId }) => toUserId));
+    for (const toUserId of await listActiveStaffIds(scope)) {
+      if (!notifiedUserIds.has(toUserId)) {
+        queueMessage({ ...offerMessage, toUserId });
+      }
+    }
+  }
+  return {
+    changedCount: changes.length,
+    urgentUserIds: listUrgentUserIds(changes, agency.timezone, now),
+  };
+}
