@@ -1,9 +1,4 @@
-import type { Agency, AgencyStatus, PlanTier } from '@dutymark/domain';
-
-export interface Plan {
-  status: AgencyStatus;
-  tier: PlanTier;
-}
+import type { Agency, Plan, PlanTier } from '@dutymark/domain';
 
 /** `pending`: the request is accepted and takes effect when the operator confirms it. */
 export type SubscriptionOutcome = 'active' | 'pending' | 'refused';

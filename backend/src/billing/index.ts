@@ -1,1 +1,4 @@
-export {};
+export { changeTrialTier } from './changeTrialTier';
+export { getManageUrl } from './getManageUrl';
+export { refreshPlan } from './refreshPlan';
+export { startSubscription } from './startSubscription';

@@ -1,1 +1,10 @@
-export {};
+export { changeMemberRole } from './changeMemberRole';
+export { createInvite } from './createInvite';
+export { deactivateMember } from './deactivateMember';
+export { importStaff } from './importStaff';
+export { reactivateMember } from './reactivateMember';
+export { resendInvite } from './resendInvite';
+export { revokeInvite } from './revokeInvite';
+export { transferOwnership } from './transferOwnership';
+export { updateAgency } from './updateAgency';
+export { updateMember } from './updateMember';

@@ -14,7 +14,22 @@ export const SEAT_LIMITS: Record<PlanTier, number | null> = {
   enterprise: null,
 };
 
+export const PLAN_TIER_LABELS: Record<PlanTier, string> = {
+  small: 'Small',
+  medium: 'Medium',
+  large: 'Large',
+  enterprise: 'Enterprise',
+};
+
 const TRIAL_DURATION_MS = 14 * DAY_MS;
+
+/** Admins are warned from this long before `trialEndsAt`. */
+export const TRIAL_WARNING_MS = 3 * DAY_MS;
+
+export interface Plan {
+  status: AgencyStatus;
+  tier: PlanTier;
+}
 
 export interface Agency {
   id: string;
@@ -30,6 +45,8 @@ export interface Agency {
   pastDueAt: number | null;
   /** A plan request that the operator has not confirmed. */
   requestedTier: PlanTier | null;
+  /** Held while the billing service processes a subscription to `tier`. */
+  planLock: { tier: PlanTier; expiresAt: number } | null;
   /** When the scheduled job next processes this agency. */
   nextActionAt: number | null;
   createdAt: number;
@@ -50,7 +67,8 @@ export function buildTrialAgency(
     billingCustomerId: null,
     pastDueAt: null,
     requestedTier: null,
-    nextActionAt: now + TRIAL_DURATION_MS,
+    planLock: null,
+    nextActionAt: now + TRIAL_DURATION_MS - TRIAL_WARNING_MS,
     createdAt: now,
   };
 }

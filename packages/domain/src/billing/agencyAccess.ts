@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time';
 import type { Agency } from './agency';
 
-const GRACE_PERIOD_MS = 7 * DAY_MS;
+export const GRACE_PERIOD_MS = 7 * DAY_MS;
 
 /** Returns the instant from which `agency` is read-only, or null if there is none. */
 export function getReadOnlyAt(agency: Agency): number | null {

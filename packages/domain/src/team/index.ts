@@ -1,2 +1,4 @@
 export * from './callables';
+export * from './evaluateStaffList';
 export * from './membership';
+export * from './seats';

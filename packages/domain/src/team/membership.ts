@@ -1,4 +1,7 @@
-export type Role = 'admin' | 'staff';
+export const INVITE_LIFETIME_DAYS = 7;
+
+export const ROLES = ['staff', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
 export type MembershipStatus = 'invited' | 'active' | 'deactivated';
 
 export interface Membership {
@@ -41,4 +44,8 @@ export interface Invite {
 /** Active and invited staff use a seat and can be assigned shifts. */
 export function isSchedulable({ role, status }: Pick<Membership, 'role' | 'status'>): boolean {
   return role === 'staff' && status !== 'deactivated';
+}
+
+export function hasExpiredInvite({ inviteExpiresAt }: Membership, now: number): boolean {
+  return inviteExpiresAt !== null && now >= inviteExpiresAt;
 }

@@ -1,0 +1,38 @@
+import {
+  advanceAgencyStatus,
+  formatPlanNotice,
+  getNextPlanAlertAt,
+  getPlanState,
+} from '@dutymark/domain';
+
+import { requireDocument } from '../platform/documents';
+import type { AgencyScope } from '../platform/handler';
+import { runTransaction } from '../platform/transactions';
+import { listActiveAdmins } from '../team/listActiveAdmins';
+import { getAgencyReference } from '../team/references';
+
+/**
+ * Stores the agency's status at `now`, alerts its admins and advances `nextActionAt`. The alert
+ * describes the current state, so a late run sends one alert, and a repeated run sends none.
+ */
+export async function processDueAgency(scope: AgencyScope): Promise<void> {
+  const { now } = scope;
+  const admins = await listActiveAdmins(scope);
+
+  await runTransaction(scope, async (transaction, queueMessage) => {
+    const agencyReference = getAgencyReference(scope);
+    const agency = advanceAgencyStatus(await requireDocument(transaction, agencyReference), now);
+    if (agency.nextActionAt === null || now < agency.nextActionAt) {
+      return;
+    }
+    transaction.set(agencyReference, { ...agency, nextActionAt: getNextPlanAlertAt(agency, now) });
+
+    const timeFormat = { timezone: agency.timezone, is24Hour: true };
+    for (const { isOwner, userId } of admins) {
+      const notice = formatPlanNotice(getPlanState(agency, now), { agency, isOwner, timeFormat });
+      if (notice !== null) {
+        queueMessage({ ...notice, toUserId: userId, topic: 'billing_alert', shiftId: null });
+      }
+    }
+  });
+}

@@ -1,0 +1,47 @@
+import { maxBy, sumBy } from 'es-toolkit';
+import Papa from 'papaparse';
+
+import { removeInvisibleCharacters } from '../contract/fields';
+import { hasAtSign, isHeaderCell } from './staffListColumns';
+
+export interface TableRow {
+  /** The 1-based line on which the row starts. */
+  lineNumber: number;
+  cells: string[];
+}
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SEPARATOR_PATTERN = /[\s;,|]/;
+
+function splitRows(text: string, delimiter: string): string[][] {
+  const options = { delimiter, newline: '\n' } as const;
+  const { data, errors } = Papa.parse<string[]>(text, options);
+  // An unbalanced quote would merge all the following rows into one cell.
+  return errors.length === 0 ? data : Papa.parse<string[]>(text.replaceAll('"', ''), options).data;
+}
+
+function scoreCell(cell: string): number {
+  if (!hasAtSign(cell)) {
+    return isHeaderCell(cell) ? 1 : 0;
+  }
+  return SEPARATOR_PATTERN.test(cell.trim()) ? 1 : 2;
+}
+
+/**
+ * Returns the non-empty rows of `text`, split by the delimiter that isolates the most emails and
+ * headers. Papa's own guess compares column counts, which a title line defeats.
+ */
+export function splitStaffList(text: string): TableRow[] {
+  const normalizedText = removeInvisibleCharacters(text).replace(/\r\n?|[\u2028\u2029]/g, '\n');
+  const tables = DELIMITERS.map((delimiter) => splitRows(normalizedText, delimiter));
+  const table = maxBy(tables, (candidate) => sumBy(candidate.flat(), scoreCell)) ?? [];
+
+  const rows: TableRow[] = [];
+  let lineNumber = 1;
+  for (const cells of table) {
+    rows.push({ lineNumber, cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()) });
+    // A quoted cell can span several lines.
+    lineNumber += cells.join('').split('\n').length;
+  }
+  return rows.filter(({ cells }) => cells.some((cell) => cell !== ''));
+}
