@@ -8,15 +8,14 @@ import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runIdempotentTransaction } from '../platform/transactions';
-import { listActiveAdmins } from '../team/listActiveAdmins';
+import { queueAdminAlerts } from '../shifts/queueAdminAlerts';
 import { buildTimeRequestAlert } from './timesheetMessages';
 
-export const createTimeRequest: AgencyHandler<'createTimeRequest'> = async (
+export const createTimeRequest: AgencyHandler<'createTimeRequest'> = (
   { idempotencyKey, shiftId, claimedMin, claimedTimes, reason },
   context,
 ) => {
   const { collections, member, now } = context;
-  const admins = await listActiveAdmins(context);
   const lineReference = collections.timesheetLines.doc(shiftId);
   const pendingRequestsQuery = collections.timeRequests
     .where('shiftId', '==', shiftId)
@@ -66,9 +65,7 @@ export const createTimeRequest: AgencyHandler<'createTimeRequest'> = async (
       createdAt: now,
     };
     transaction.create(collections.timeRequests.doc(timeRequest.id), timeRequest);
-    for (const admin of admins) {
-      queueMessage(buildTimeRequestAlert(timeRequest, admin.userId));
-    }
+    await queueAdminAlerts(queueMessage, context, buildTimeRequestAlert(timeRequest));
     return { timeRequestId: timeRequest.id };
   });
 };

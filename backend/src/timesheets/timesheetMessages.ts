@@ -33,9 +33,8 @@ export function buildAdjustmentMessage(
   };
 }
 
-export function buildTimeRequestAlert(request: TimeRequest, adminUserId: string): MessageDraft {
+export function buildTimeRequestAlert(request: TimeRequest): Omit<MessageDraft, 'toUserId'> {
   return {
-    toUserId: adminUserId,
     topic: 'time_request_alert',
     title: `${request.staffName} asks for ${formatDuration(request.claimedMin)}`,
     body: `${formatShiftLabel(request)}: “${request.reason}”`,

@@ -29,14 +29,14 @@ const adjustmentRequestSchema = z.object({
   reason: reasonSchema,
 });
 
-const exportPeriodSchema = z
+export const exportPeriodSchema = z
   .object({ fromDate: localDateSchema, toDate: localDateSchema })
   .refine(({ fromDate, toDate }) => fromDate <= toDate, {
     path: ['toDate'],
     message: 'Choose a last day on or after the first day.',
   });
 
-const exportDefinition = {
+export const exportDefinition = {
   role: 'admin',
   isAllowedWhenReadOnly: true,
   isLongRunning: true,

@@ -1,6 +1,14 @@
 import moment from 'moment-timezone';
 
-import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../time';
+import {
+  addDays,
+  countDaysBetween,
+  formatDateRange,
+  formatLocalDate,
+  getMonthRange,
+  type DateRange,
+  type LocalDate,
+} from '../time';
 
 /** One period of a pay cycle, which repeats monthly or else at the period's length in days. */
 export interface PayPeriod extends DateRange {
@@ -46,4 +54,15 @@ export function findPayPeriod(period: PayPeriod, date: LocalDate): PayPeriod {
     : Math.floor(countDaysBetween(period.fromDate, date) / countDays(period));
   const candidate = offsetPayPeriod(period, offset);
   return candidate.fromDate <= date ? candidate : offsetPayPeriod(candidate, -1);
+}
+
+/** Gives "January 2027" or "4 – 10 January", with the year if it differs from that of `today`. */
+export function formatPeriod(range: DateRange, today: LocalDate): string {
+  const month = getMonthRange(range.fromDate);
+  if (range.fromDate === month.fromDate && range.toDate === month.toDate) {
+    return formatLocalDate(range.fromDate, 'month');
+  }
+  const endYear = moment.utc(range.toDate).year();
+  const yearSuffix = endYear === moment.utc(today).year() ? '' : ` ${endYear}`;
+  return formatDateRange(range) + yearSuffix;
 }

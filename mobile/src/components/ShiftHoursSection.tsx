@@ -1,0 +1,112 @@
+import {
+  formatAdjustment,
+  formatCount,
+  formatDuration,
+  formatLocalDate,
+  formatTimeOnShift,
+  type Adjustment,
+  type Shift,
+  type TimesheetLine,
+} from '@dutymark/domain';
+import { spacing } from '@dutymark/theme';
+import { sortBy } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+
+import { combineResults } from '../data/combineResults';
+import { useCurrentAgency } from '../data/currentAgency';
+import { useShiftHours } from '../data/shiftHours';
+import { useShiftRecords } from '../data/shiftRecords';
+import { Badge, Column, ListRow, Row, RowGroup, SectionHeading, Text } from '../ui';
+import { BackdatedShiftBanner } from './BackdatedShiftBanner';
+import { getLineStatusStyle } from './lineStatus';
+import { TimeRequestRow } from './TimeRequestRow';
+
+function LineRow({ line }: { line: TimesheetLine }) {
+  return line.correctedLineId === null ? (
+    <ListRow
+      title={formatCount(line.verifiedMin, 'verified minute')}
+      subtitle={`${formatDuration(line.scheduledMin)} scheduled`}
+      trailing={<Text variant="bodyStrong">{formatDuration(line.verifiedMin)}</Text>}
+    />
+  ) : (
+    <ListRow
+      title="Correction"
+      subtitle={`On the timesheet for ${formatLocalDate(line.workDate)}`}
+      trailing={<Badge {...getLineStatusStyle(line)} />}
+    />
+  );
+}
+
+function AdjustmentRow({ adjustment, shift }: { adjustment: Adjustment; shift: Shift }) {
+  const { timeFormat } = useCurrentAgency();
+  return (
+    <Row gap="md" style={styles.row}>
+      <Column isFlexible>
+        <Text variant="bodyStrong">{adjustment.reason}</Text>
+        <Text variant="caption" tone="muted">
+          {adjustment.authorName ?? 'Automatic'} ·{' '}
+          {formatTimeOnShift(adjustment.createdAt, shift, timeFormat)}
+        </Text>
+      </Column>
+      <Text variant="bodyStrong">{formatAdjustment(adjustment.adjustmentMin)}</Text>
+    </Row>
+  );
+}
+
+/** How a shift's payable time adds up, and its time requests. It needs a closed line to render. */
+export function ShiftHoursSection({ shift }: { shift: Shift }) {
+  const { collections } = useCurrentAgency();
+  const { data } = combineResults({
+    hours: useShiftHours(shift.id),
+    adjustments: useShiftRecords(collections.adjustments, shift.id),
+  });
+  const shiftLine = data?.hours.lines[0];
+  if (data === undefined || shiftLine === undefined || shiftLine.isOpen) {
+    return null;
+  }
+  const { lines, payableMin, requests } = data.hours;
+  const adjustments = sortBy(data.adjustments, ['createdAt']);
+
+  return (
+    <>
+      <SectionHeading title="Hours" detail={<Badge {...getLineStatusStyle(shiftLine)} />} />
+      <RowGroup>
+        {lines.flatMap((line) => [
+          <LineRow key={line.id} line={line} />,
+          ...adjustments
+            .filter(({ lineId }) => lineId === line.id)
+            .map((adjustment) => (
+              <AdjustmentRow key={adjustment.id} adjustment={adjustment} shift={shift} />
+            )),
+        ])}
+        <Row
+          accessible
+          role="group"
+          aria-label={`Payable ${formatDuration(payableMin)}`}
+          justify="space-between"
+          style={styles.row}
+        >
+          <Text variant="subheading">Payable</Text>
+          <Text variant="heading" tone="accent">
+            {formatDuration(payableMin)}
+          </Text>
+        </Row>
+      </RowGroup>
+      <BackdatedShiftBanner shift={shift} line={shiftLine} />
+      {requests.length > 0 && (
+        <>
+          <SectionHeading title="Requests" />
+          <RowGroup>
+            {requests.map((request) => (
+              <TimeRequestRow key={request.id} request={request} shift={shift} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});
