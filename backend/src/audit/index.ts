@@ -1,1 +1,2 @@
-export {};
+export { exportAuditLog } from './exportAuditLog';
+export { verifyAuditChain } from './verifyAuditChain';

@@ -1,4 +1,9 @@
-import { formatDistance, type ClockEvent, type Coordinates } from '@dutymark/domain';
+import {
+  formatDistance,
+  isInsideGeofence,
+  type ClockEvent,
+  type Coordinates,
+} from '@dutymark/domain';
 import type { Tone } from '@dutymark/theme';
 import { compact } from 'es-toolkit';
 
@@ -13,7 +18,8 @@ export function getEventStyle(event: ClockEvent): { label: string; tone: Tone } 
   if (event.source === 'auto') {
     return { label: 'Clocked out automatically', tone: 'warning' };
   }
-  if (event.distanceM !== null && event.distanceM > event.geofence.radiusM) {
+  const coordinates = getEventCoordinates(event);
+  if (coordinates !== null && !isInsideGeofence(event.geofence, coordinates)) {
     return { label: 'Clocked out off site', tone: 'warning' };
   }
   return { label: 'Clocked out', tone: 'neutral' };
@@ -27,7 +33,7 @@ export function formatEventEvidence(event: ClockEvent): string {
   }
   return compact([
     distanceM === null ? 'No location' : `${formatDistance(distanceM)} from site`,
-    accuracyM !== null && `±${formatDistance(accuracyM)}`,
+    accuracyM !== null && accuracyM > 0 && `±${formatDistance(accuracyM)}`,
     isMocked && 'simulated location',
     deviceModel,
   ]).join(' · ');

@@ -7,6 +7,7 @@ import { sendRequest } from '../../data/callFunction';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useIsForeground } from '../../data/useIsForeground';
 import { useLiveQuery, type LiveResult } from '../../data/useLiveQuery';
+import { usePushListener } from '../../data/usePushListener';
 import { useIsOnline } from '../../store/connectivity';
 import { buildDashboardQuery, fetchRevisionSum } from './dashboardQueries';
 import { reconcileListener } from './reconcileListener';
@@ -49,6 +50,8 @@ export function useDashboardShifts(date: LocalDate): LiveResult<Shift[]> {
       void poll.refetch({ cancelRefetch: false });
     }
   }
+
+  usePushListener(pollServer);
 
   return {
     data: listener.data,

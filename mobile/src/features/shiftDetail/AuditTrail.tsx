@@ -20,10 +20,10 @@ import {
   getEventCoordinates,
   getEventStyle,
 } from '../../components/clockEventText';
+import { TimelineRow } from '../../components/TimelineRow';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { Badge, Banner, IconTile, RowGroup, SectionHeading } from '../../ui';
-import { AuditTrailRow } from './AuditTrailRow';
 import { listTrailEntries, type TrailEntry } from './trailEntries';
 import { useIntegrityStatus } from './useIntegrityStatus';
 
@@ -62,7 +62,7 @@ export function AuditTrail({ shift, events, notes, isLive }: AuditTrailProps) {
     const date = getLocalDate(entry.time, timeFormat.timezone);
     const datePrefix = date === shift.workDate ? '' : `${formatLocalDate(date)}, `;
     return 'note' in entry ? (
-      <AuditTrailRow
+      <TimelineRow
         key={entry.note.id}
         leading={<IconTile icon={NotebookPen} tone="neutral" />}
         title="Note"
@@ -70,7 +70,7 @@ export function AuditTrail({ shift, events, notes, isLive }: AuditTrailProps) {
         description={entry.note.text}
       />
     ) : (
-      <AuditTrailRow
+      <TimelineRow
         key={entry.event.id}
         leading={<ClockEventIcon event={entry.event} />}
         title={getEventStyle(entry.event).label}

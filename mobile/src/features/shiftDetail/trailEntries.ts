@@ -1,4 +1,4 @@
-import type { ClockEvent, ShiftNote } from '@dutymark/domain';
+import { sortNotes, type ClockEvent, type ShiftNote } from '@dutymark/domain';
 
 export type TrailEntry = { time: number } & ({ event: ClockEvent } | { note: ShiftNote });
 
@@ -8,9 +8,7 @@ export function listTrailEntries(events: ClockEvent[], notes: ShiftNote[]): Trai
     events
       .filter((event) => event.type === type)
       .map((event) => ({ event, time: event.serverTime }));
-  const noteEntries = notes
-    .map((note) => ({ note, time: note.createdAt }))
-    .sort((first, second) => first.note.deviceTime - second.note.deviceTime);
+  const noteEntries = sortNotes(notes).map((note) => ({ note, time: note.createdAt }));
   return [...listEventEntries('in'), ...noteEntries, ...listEventEntries('out')].sort(
     (first, second) => first.time - second.time,
   );

@@ -2,9 +2,9 @@ import { spacing } from '@dutymark/theme';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row, Text, Touchable } from '../../ui';
+import { Column, Row, Text, Touchable } from '../ui';
 
-interface AuditTrailRowProps {
+interface TimelineRowProps {
   leading: ReactNode;
   title: string;
   time: string;
@@ -13,7 +13,7 @@ interface AuditTrailRowProps {
 }
 
 /** Unlike a `ListRow`, it is top-aligned and never truncates `description`. */
-export function AuditTrailRow({ leading, title, time, description, onPress }: AuditTrailRowProps) {
+export function TimelineRow({ leading, title, time, description, onPress }: TimelineRowProps) {
   const content = (
     <Row gap="md" align="flex-start" style={styles.row}>
       {leading}
