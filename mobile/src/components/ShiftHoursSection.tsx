@@ -53,8 +53,14 @@ function AdjustmentRow({ adjustment, shift }: { adjustment: Adjustment; shift: S
   );
 }
 
+interface ShiftHoursSectionProps {
+  shift: Shift;
+  /** A request that the screen already displays. */
+  omittedRequestId?: string;
+}
+
 /** How a shift's payable time adds up, and its time requests. It needs a closed line to render. */
-export function ShiftHoursSection({ shift }: { shift: Shift }) {
+export function ShiftHoursSection({ shift, omittedRequestId }: ShiftHoursSectionProps) {
   const { collections } = useCurrentAgency();
   const { data } = combineResults({
     hours: useShiftHours(shift.id),
@@ -64,7 +70,8 @@ export function ShiftHoursSection({ shift }: { shift: Shift }) {
   if (data === undefined || shiftLine === undefined || shiftLine.isOpen) {
     return null;
   }
-  const { lines, payableMin, requests } = data.hours;
+  const { lines, payableMin } = data.hours;
+  const requests = data.hours.requests.filter(({ id }) => id !== omittedRequestId);
   const adjustments = sortBy(data.adjustments, ['createdAt']);
 
   return (
@@ -98,7 +105,7 @@ export function ShiftHoursSection({ shift }: { shift: Shift }) {
           <SectionHeading title="Requests" />
           <RowGroup>
             {requests.map((request) => (
-              <TimeRequestRow key={request.id} request={request} shift={shift} />
+              <TimeRequestRow key={request.id} request={request} />
             ))}
           </RowGroup>
         </>

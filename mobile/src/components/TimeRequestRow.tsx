@@ -2,7 +2,6 @@ import {
   formatAdjustment,
   formatDuration,
   formatTimeOnShift,
-  type Shift,
   type TimeRequest,
 } from '@dutymark/domain';
 import { spacing } from '@dutymark/theme';
@@ -19,7 +18,7 @@ const STATUS_BADGES: Record<TimeRequest['status'], BadgeProps> = {
 };
 
 /** A time request with its outcome. For an admin, a pending one opens its review. */
-export function TimeRequestRow({ request, shift }: { request: TimeRequest; shift: Shift }) {
+export function TimeRequestRow({ request }: { request: TimeRequest }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const { member, timeFormat } = useCurrentAgency();
@@ -31,7 +30,7 @@ export function TimeRequestRow({ request, shift }: { request: TimeRequest; shift
         <Column isFlexible>
           <Text variant="bodyStrong">Asked for {formatDuration(request.claimedMin)}</Text>
           <Text variant="caption" tone="muted">
-            {formatTimeOnShift(request.createdAt, shift, timeFormat)}
+            {formatTimeOnShift(request.createdAt, request, timeFormat)}
           </Text>
         </Column>
         <Badge {...STATUS_BADGES[request.status]} />
@@ -44,7 +43,7 @@ export function TimeRequestRow({ request, shift }: { request: TimeRequest; shift
           </Text>
           {reply !== null && <Text>{reply}</Text>}
           <Text variant="caption" tone="muted">
-            {request.resolvedByName} · {formatTimeOnShift(resolvedAt, shift, timeFormat)}
+            {request.resolvedByName} · {formatTimeOnShift(resolvedAt, request, timeFormat)}
           </Text>
         </Column>
       )}

@@ -1,6 +1,120 @@
-import { NavigationBar, Screen } from '../../ui';
+import { findPayPeriod, type GroupTotals, type LocalDate } from '@dutymark/domain';
+import Share from 'lucide-react-native/icons/share';
+import { useMemo, useState } from 'react';
 
-// SCAFFOLD
+import { ListFallback } from '../../components/ListFallback';
+import { StaleBanner } from '../../components/QueryView';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
+import { Button, GroupedList, IconButton, Screen, TitleBar } from '../../ui';
+import { EMPTY_FILTER, type TimesheetRow } from './buildTimesheet';
+import { EarlierDraftsBanner } from './EarlierDraftsBanner';
+import { ExportSheet } from './ExportSheet';
+import { GroupTotalsRow } from './GroupTotalsRow';
+import { PeriodSummaryCard } from './PeriodSummaryCard';
+import { TimesheetEmptyState } from './TimesheetEmptyState';
+import { TimesheetFilters } from './TimesheetFilters';
+import { TimesheetLineRow } from './TimesheetLineRow';
+import { listSections, resolveView, type TimesheetView } from './timesheetViews';
+import { usePayPeriod } from './usePayPeriod';
+import { useTimesheet } from './useTimesheet';
+
 export function TimesheetsScreen() {
-  return <Screen header={<NavigationBar title="Timesheets" />}>{null}</Screen>;
+  const [period, selectPeriod] = usePayPeriod();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [selectedView, setSelectedView] = useState<TimesheetView>('review');
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const result = useTimesheet(period, filter);
+  const timesheet = result.data;
+  const view = timesheet ? resolveView(selectedView, timesheet) : selectedView;
+  const sections = useMemo(
+    () => (timesheet ? listSections(view, timesheet) : []),
+    [timesheet, view],
+  );
+
+  function showView(nextView: TimesheetView, nextFilter = EMPTY_FILTER): void {
+    setSelectedView(nextView);
+    setFilter(nextFilter);
+  }
+
+  function reviewPeriodOf(date: LocalDate): void {
+    selectPeriod(findPayPeriod(period, date));
+    showView('review');
+  }
+
+  function renderItem(item: TimesheetRow | GroupTotals) {
+    if ('shiftId' in item) {
+      return <TimesheetLineRow row={item} hasDate={view === 'review'} />;
+    }
+    const filterField = view === 'site' ? 'siteId' : 'staffUserId';
+    return (
+      <GroupTotalsRow
+        totals={item}
+        isSite={view === 'site'}
+        onPress={() => showView('days', { ...filter, [filterField]: item.id })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <TitleBar
+          title="Timesheets"
+          actions={<IconButton label="Export" icon={Share} onPress={() => setIsExportOpen(true)} />}
+        />
+      }
+    >
+      <GroupedList
+        sections={sections}
+        renderItem={renderItem}
+        onRefresh={result.refetch}
+        header={
+          <>
+            {timesheet && result.error && <StaleBanner result={result} />}
+            <ReadOnlyBanner />
+            <PeriodSummaryCard
+              period={period}
+              timesheet={timesheet}
+              onPeriodChange={selectPeriod}
+            />
+            <EarlierDraftsBanner beforeDate={period.fromDate} onReview={reviewPeriodOf} />
+            <TimesheetFilters
+              timesheet={timesheet}
+              view={view}
+              filter={filter}
+              onViewChange={setSelectedView}
+              onFilterChange={setFilter}
+            />
+          </>
+        }
+        footer={
+          timesheet && view === 'review' ? (
+            <Button
+              label="See all hours and totals"
+              variant="link"
+              onPress={() => setSelectedView('days')}
+            />
+          ) : undefined
+        }
+        emptyState={
+          timesheet ? (
+            <TimesheetEmptyState
+              isFiltered={timesheet.periodLineCount > 0}
+              onClearFilter={() => setFilter(EMPTY_FILTER)}
+            />
+          ) : (
+            <ListFallback result={result} />
+          )
+        }
+      />
+      <ExportSheet
+        period={period}
+        filter={filter}
+        draftCount={timesheet?.periodDraftCount ?? 0}
+        isOpen={isExportOpen}
+        onClose={() => setIsExportOpen(false)}
+        onShowDrafts={() => showView('drafts')}
+      />
+    </Screen>
+  );
 }

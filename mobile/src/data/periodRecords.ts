@@ -1,0 +1,38 @@
+import type { DateRange } from '@dutymark/domain';
+import { query, where, type CollectionReference } from 'firebase/firestore';
+
+import { useCurrentAgency } from './currentAgency';
+import { useLiveQuery } from './useLiveQuery';
+
+/** Restricts a worker's query to their own records, as the security rules require. */
+function useWorkerFilters() {
+  const { role, userId } = useCurrentAgency().member;
+  return { role, workerFilters: role === 'staff' ? [where('staffUserId', '==', userId)] : [] };
+}
+
+/** The readable documents of a worker-record collection by `workDate`. */
+export function usePeriodRecords<Document>(
+  collection: CollectionReference<Document>,
+  { fromDate, toDate }: DateRange,
+) {
+  const { role, workerFilters } = useWorkerFilters();
+  return useLiveQuery({
+    key: ['periodRecords', collection.path, role, fromDate, toDate],
+    source: query(
+      collection,
+      ...workerFilters,
+      where('workDate', '>=', fromDate),
+      where('workDate', '<=', toDate),
+    ),
+  });
+}
+
+/** The readable pending time requests of every period. */
+export function usePendingTimeRequests() {
+  const { agency, collections } = useCurrentAgency();
+  const { role, workerFilters } = useWorkerFilters();
+  return useLiveQuery({
+    key: ['pendingTimeRequests', agency.id, role],
+    source: query(collections.timeRequests, ...workerFilters, where('status', '==', 'pending')),
+  });
+}

@@ -1,0 +1,33 @@
+import { formatTimeOnShift, formatTimeRange, type Shift } from '@dutymark/domain';
+
+import { FlagBadges } from '../../components/ShiftBadges';
+import { useCurrentAgency } from '../../data/currentAgency';
+import { Card, Row, SectionHeading, Text } from '../../ui';
+
+export function ClockEvidenceCard({ shift }: { shift: Shift }) {
+  const { timeFormat } = useCurrentAgency();
+  const formatClockTime = (instant: number | null) =>
+    instant === null ? 'None' : formatTimeOnShift(instant, shift, timeFormat);
+  const valuesByLabel = {
+    Scheduled: formatTimeRange(shift, timeFormat),
+    ...(shift.unpaidBreakMin > 0 && { 'Scheduled break': `${shift.unpaidBreakMin} min, unpaid` }),
+    'Clock-in': formatClockTime(shift.clockInAt),
+    'Clock-out': formatClockTime(shift.clockOutAt),
+  };
+  return (
+    <>
+      <SectionHeading title="On record" />
+      <Card gap="xs">
+        {Object.entries(valuesByLabel).map(([label, value]) => (
+          <Row key={label} gap="md" justify="space-between">
+            <Text tone="muted">{label}</Text>
+            <Text variant="bodyStrong" align="right">
+              {value}
+            </Text>
+          </Row>
+        ))}
+        <FlagBadges flags={shift.flags} />
+      </Card>
+    </>
+  );
+}

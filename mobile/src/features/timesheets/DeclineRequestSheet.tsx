@@ -1,0 +1,43 @@
+import type { TimeRequest } from '@dutymark/domain';
+import { z } from 'zod';
+
+import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { Button, Sheet } from '../../ui';
+import { replySchema } from './replySchema';
+
+const declineFormSchema = z.object({ reply: replySchema });
+
+interface DeclineRequestSheetProps {
+  request: TimeRequest;
+  isOpen: boolean;
+  onClose: () => void;
+  onSubmit: (values: z.output<typeof declineFormSchema>) => Promise<void>;
+}
+
+export function DeclineRequestSheet({
+  request,
+  onSubmit,
+  ...sheetProps
+}: DeclineRequestSheetProps) {
+  const { form, submitForm, isSubmitting } = useSchemaForm({
+    schema: declineFormSchema,
+    defaultValues: { reply: '' },
+    onSubmit,
+  });
+  return (
+    <Sheet
+      title="Decline request"
+      subtitle={`The hours stay as they are, and ${request.staffName} gets your reply.`}
+      {...sheetProps}
+    >
+      <FormInput form={form} name="reply" label="Reply" multiline />
+      <FormError form={form} />
+      <Button
+        label="Decline request"
+        variant="destructive"
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+    </Sheet>
+  );
+}
