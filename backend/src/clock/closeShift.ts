@@ -2,6 +2,7 @@ import {
   buildTimesheetLine,
   formatLocalDate,
   formatTime,
+  getBreakDeductionMin,
   getClockOutFlags,
   type AssignedShift,
   type ClockEvent,
@@ -28,7 +29,7 @@ function writeClosedLine(
   const { staffName, siteName } = openLine ?? completedShift;
   const revision = (openLine?.revision ?? 0) + 1;
   const line = { ...buildTimesheetLine(completedShift), staffName, siteName, revision };
-  const deductedMin = Math.min(completedShift.unpaidBreakMin, line.verifiedMin);
+  const deductedMin = getBreakDeductionMin(completedShift, line.verifiedMin);
   if (deductedMin === 0) {
     transaction.set(scope.collections.timesheetLines.doc(line.id), line);
     return;

@@ -4,7 +4,7 @@ import { debounce, omit } from 'es-toolkit';
 import type { KeyValueStorage } from '../../services/services';
 import { getErrorDetails, type ErrorReason } from '../errors';
 import { createOutboxStore } from './createOutboxStore';
-import type { Delivery, NoteRequest, OutboxCall } from './outboxState';
+import type { Delivery, NoteDraft, OutboxCall } from './outboxState';
 
 const DRAFT_AUTOSAVE_DELAY_MS = 2 * SECOND_MS;
 
@@ -62,8 +62,8 @@ export function createOutbox(storage: KeyValueStorage, userId: string) {
   }
 
   /** Each edit needs a new `clientId`: the server may already hold the previous text. */
-  function updateDraft(draft: NoteRequest): void {
-    const { shiftId, text } = draft;
+  function updateDraft(draft: NoteDraft): void {
+    const { shiftId, text } = draft.request;
     store.setState(({ drafts }) => ({
       drafts: text === '' ? omit(drafts, [shiftId]) : { ...drafts, [shiftId]: draft },
     }));
@@ -72,9 +72,11 @@ export function createOutbox(storage: KeyValueStorage, userId: string) {
 
   /** Turns the shift's draft into a pending note; a blank draft is discarded. */
   function submitDraft(shiftId: string): Promise<void> {
-    const { [shiftId]: request, ...drafts } = store.getState().drafts;
+    const { [shiftId]: draft, ...drafts } = store.getState().drafts;
     store.setState({ drafts });
-    return request?.text.trim() ? enqueueCall({ name: 'addNote', request }) : synchronizeStorage();
+    return draft?.request.text.trim()
+      ? enqueueCall({ name: 'addNote', request: draft.request })
+      : synchronizeStorage();
   }
 
   function findPendingItem() {

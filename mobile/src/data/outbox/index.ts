@@ -1,4 +1,4 @@
 export { deleteOutbox } from './outboxRegistry';
-export type { Delivery, NoteRequest, OutboxItem } from './outboxState';
+export type { Delivery, OutboxItem } from './outboxState';
 export { sendCallAsUser } from './sendCallAsUser';
 export { useOutbox, useOutboxSelector } from './useOutbox';

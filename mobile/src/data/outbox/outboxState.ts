@@ -1,7 +1,7 @@
 import type { CallableRequest } from '../callFunction';
 import type { ErrorDetails } from '../errors';
 
-export type NoteRequest = CallableRequest<'addNote'>;
+type NoteRequest = CallableRequest<'addNote'>;
 type ReportRequest = CallableRequest<'createAttendanceReport'>;
 
 export type OutboxCall =
@@ -14,8 +14,14 @@ export type Delivery =
 
 export type OutboxItem = OutboxCall & { delivery: Delivery };
 
-/** Unsubmitted notes by shift id. */
-type Drafts = Record<string, NoteRequest>;
+export interface NoteDraft {
+  request: NoteRequest;
+  /** False for a draft that was written after its shift closed. */
+  shouldSubmitOnClose: boolean;
+}
+
+/** Keyed by shift id. */
+type Drafts = Record<string, NoteDraft>;
 
 /** The JSON on the phone. Drafts share the record, so one write turns a draft into an item. */
 export interface StoredOutbox {

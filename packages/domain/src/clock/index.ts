@@ -6,4 +6,5 @@ export * from './clockFlags';
 export * from './clockInRules';
 export * from './formatTimeOnShift';
 export * from './selectClockShift';
+export * from './shiftClosure';
 export * from './shiftNote';
