@@ -11,5 +11,6 @@ export * from './shiftRevision';
 export * from './shiftStatus';
 export * from './shiftTotals';
 export * from './shiftValidation';
+export * from './staffAvailability';
 export * from './weekCopy';
 export * from './weekCopySummary';

@@ -1,0 +1,82 @@
+import {
+  formatDuration,
+  formatTimeRange,
+  getAvailabilityRange,
+  listStaffAvailability,
+  type CandidateShift,
+  type Membership,
+  type StaffAvailability,
+  type TimeFormat,
+} from '@dutymark/domain';
+import { compact } from 'es-toolkit';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useMemo } from 'react';
+
+import { useCurrentAgency } from '../data/currentAgency';
+import { useShiftsInRange } from '../data/shiftsInRange';
+import { Avatar, Badge, IconTile, type Option } from '../ui';
+import { OFFERED_VALUE, UNASSIGNED_VALUE } from './assignmentValue';
+
+interface AssignmentOption extends Option<string> {
+  /** `unknown` means that the shifts could not be loaded. */
+  availability: 'loading' | 'unknown' | 'free' | 'busy';
+}
+
+const UNASSIGNED_OPTIONS: AssignmentOption[] = [
+  {
+    value: OFFERED_VALUE,
+    label: 'Offer to all staff',
+    description: 'The first to claim it gets it',
+    leading: <IconTile icon={Megaphone} tone="info" />,
+    availability: 'free',
+  },
+  {
+    value: UNASSIGNED_VALUE,
+    label: 'Leave unassigned',
+    description: 'Only admins can see it',
+    leading: <IconTile icon={UserMinus} tone="neutral" />,
+    availability: 'free',
+  },
+];
+
+function describeAvailability(
+  { member, weekMin, overlappingShift }: StaffAvailability,
+  timeFormat: TimeFormat,
+): Pick<AssignmentOption, 'availability' | 'description' | 'trailing'> {
+  const description = compact([
+    overlappingShift &&
+      `${overlappingShift.siteName}, ${formatTimeRange(overlappingShift, timeFormat)}`,
+    `${formatDuration(weekMin)} that week`,
+    member.status === 'invited' && 'invite pending',
+  ]).join(' · ');
+  return overlappingShift
+    ? { availability: 'busy', description, trailing: <Badge label="Busy" tone="neutral" /> }
+    : { availability: 'free', description, trailing: <Badge label="Free" tone="success" /> };
+}
+
+/** The staff picker's options for `candidate`. It listens to the week's shifts while `isEnabled`. */
+export function useAssignmentOptions(
+  { id, startAt, endAt }: CandidateShift,
+  members: Membership[] | undefined,
+  isEnabled = true,
+): AssignmentOption[] {
+  const { timeFormat } = useCurrentAgency();
+  const { timezone } = timeFormat;
+  const range = getAvailabilityRange({ startAt, endAt }, timezone);
+  const { data: shifts, error } = useShiftsInRange(range, isEnabled);
+
+  return useMemo(() => {
+    const candidate = { id, startAt, endAt };
+    const staff = listStaffAvailability(candidate, members ?? [], shifts ?? [], timezone);
+    const staffOptions = staff.map<AssignmentOption>((entry) => ({
+      value: entry.member.userId,
+      label: entry.member.name,
+      leading: <Avatar name={entry.member.name} />,
+      availability: error ? 'unknown' : 'loading',
+      description: error ? 'Couldn’t check their shifts' : 'Checking their shifts…',
+      ...(shifts && describeAvailability(entry, timeFormat)),
+    }));
+    return [...UNASSIGNED_OPTIONS, ...staffOptions];
+  }, [endAt, error, id, members, shifts, startAt, timeFormat, timezone]);
+}

@@ -1,0 +1,51 @@
+import { groupBy, partition } from 'es-toolkit';
+
+import { isSchedulable, type Membership } from '../team/membership';
+import { getLocalDate, getWeekRange, type DateRange, type Interval } from '../time';
+import { isAssigned, MAX_SHIFT_DURATION_MS, type Shift } from './shift';
+import { findOverlappingShift } from './shiftOverlap';
+import { sumScheduledMin } from './shiftTotals';
+
+/** `id` is set for a stored shift, which does not overlap itself. */
+export type CandidateShift = Interval & { id?: string };
+
+export interface StaffAvailability {
+  member: Membership;
+  /** Scheduled minutes in the week in which the candidate shift starts. */
+  weekMin: number;
+  overlappingShift: Shift | undefined;
+}
+
+/** Returns the range of `workDate` that `listStaffAvailability` needs for `candidate`. */
+export function getAvailabilityRange(candidate: Interval, timezone: string): DateRange {
+  const { fromDate, toDate } = getWeekRange(getLocalDate(candidate.startAt, timezone));
+  const firstOverlapDate = getLocalDate(candidate.startAt - MAX_SHIFT_DURATION_MS, timezone);
+  const lastOverlapDate = getLocalDate(candidate.endAt, timezone);
+  return {
+    fromDate: firstOverlapDate < fromDate ? firstOverlapDate : fromDate,
+    toDate: lastOverlapDate > toDate ? lastOverlapDate : toDate,
+  };
+}
+
+/** Returns the schedulable `members` in their given order, with the available ones first. */
+export function listStaffAvailability(
+  candidate: CandidateShift,
+  members: Membership[],
+  shifts: Shift[],
+  timezone: string,
+): StaffAvailability[] {
+  const { fromDate, toDate } = getWeekRange(getLocalDate(candidate.startAt, timezone));
+  const shiftsByUserId = groupBy(shifts.filter(isAssigned), ({ staffUserId }) => staffUserId);
+  const availabilities = members.filter(isSchedulable).map((member) => {
+    const workerShifts = shiftsByUserId[member.userId] ?? [];
+    const otherShifts = workerShifts.filter(({ id }) => id !== candidate.id);
+    return {
+      member,
+      weekMin: sumScheduledMin(
+        workerShifts.filter(({ workDate }) => fromDate <= workDate && workDate <= toDate),
+      ),
+      overlappingShift: findOverlappingShift(candidate, otherShifts),
+    };
+  });
+  return partition(availabilities, ({ overlappingShift }) => overlappingShift === undefined).flat();
+}
