@@ -1,3 +1,4 @@
 export * from './callables';
 export * from './links';
+export * from './tokenValidity';
 export * from './user';

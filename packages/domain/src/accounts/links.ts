@@ -1,6 +1,7 @@
 import { removeInvisibleCharacters } from '../contract/fields';
 
-export type LinkType = 'invite' | 'sign-in';
+export const LINK_TYPES = ['invite', 'sign-in'] as const;
+type LinkType = (typeof LINK_TYPES)[number];
 
 export interface AppLink {
   type: LinkType;

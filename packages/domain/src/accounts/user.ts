@@ -5,4 +5,6 @@ export interface User {
   email: string;
   name: string;
   pushToken: string | null;
+  /** Set on revocation. An ID token with an earlier `auth_time` cannot update this document. */
+  minAuthTime?: number;
 }

@@ -1,0 +1,52 @@
+import { buildLinkUrl, MINUTE_MS, SIGN_IN_LINK_DURATION_MIN } from '@dutymark/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { attemptDelivery } from '../platform/attemptDelivery';
+import { getRootCollections } from '../platform/collections';
+import type { Email } from '../platform/dependencies';
+import type { AccountHandler } from '../platform/handler';
+import { consumeRateLimit } from '../platform/rateLimits';
+import { renderEmail } from '../platform/renderEmail';
+import { generateToken, hashText } from '../platform/tokens';
+import { findAccount } from './authAccounts';
+
+function renderSignInEmail(to: string, url: string, isPasswordReset: boolean): Email {
+  return renderEmail({
+    to,
+    subject: isPasswordReset ? 'Reset your Dutymark password' : 'Your Dutymark sign-in link',
+    heading: isPasswordReset ? 'Reset your password' : 'Sign in to Dutymark',
+    paragraphs: [
+      `Open this link on the phone where you use Dutymark. It works once, for ${SIGN_IN_LINK_DURATION_MIN} minutes.`,
+    ],
+    action: { label: isPasswordReset ? 'Choose a new password' : 'Sign in', url },
+    footer: 'Don’t forward this email. If you didn’t ask for it, you can ignore it.',
+  });
+}
+
+/** The result and the rate limit are the same whether or not `email` has an account. */
+export const requestSignInLink: AccountHandler<'requestSignInLink'> = async (request, context) => {
+  const { auth, firestore, linkConfig, mailer, now } = context;
+  const { email } = request;
+  const isPasswordReset = request.isPasswordReset ?? false;
+  await firestore.runTransaction((transaction) =>
+    consumeRateLimit(transaction, context, { name: 'signInLinks', key: email }),
+  );
+  const account = await findAccount(auth, { email });
+  if (account === undefined) {
+    return {};
+  }
+
+  const token = generateToken();
+  const expiresAt = now + SIGN_IN_LINK_DURATION_MIN * MINUTE_MS;
+  const { signInTokens } = getRootCollections(firestore);
+  await signInTokens.doc(hashText(token)).set({
+    userId: account.uid,
+    isPasswordReset,
+    expiresAt,
+    usedAt: null,
+    deleteAt: Timestamp.fromMillis(expiresAt),
+  });
+  const url = buildLinkUrl(linkConfig.baseUrl, 'sign-in', token);
+  await attemptDelivery('email', mailer.send(renderSignInEmail(email, url, isPasswordReset)));
+  return {};
+};
