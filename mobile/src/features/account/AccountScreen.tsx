@@ -1,6 +1,28 @@
-import { NavigationBar, Screen } from '../../ui';
+import { useRoute } from '@react-navigation/native';
 
-// SCAFFOLD
+import { NotificationSettings } from '../../components/NotificationSettings';
+import { NavigationBar, Screen, ScrollContent, SectionHeading, TitleBar } from '../../ui';
+import { AgencyRows } from './AgencyRows';
+import { LocationAccessCard } from './LocationAccessCard';
+import { PersonalDataRows } from './PersonalDataRows';
+import { ProfileRows } from './ProfileRows';
+import { SignOutButton } from './SignOutButton';
+
 export function AccountScreen() {
-  return <Screen header={<NavigationBar title="Account" />}>{null}</Screen>;
+  const Header = useRoute().name === 'AccountTab' ? TitleBar : NavigationBar;
+  return (
+    <Screen header={<Header title="Account" />}>
+      <ScrollContent>
+        <ProfileRows />
+        <SectionHeading title="Location" />
+        <LocationAccessCard />
+        <NotificationSettings />
+        <SectionHeading title="Agencies" />
+        <AgencyRows />
+        <SectionHeading title="Your data" />
+        <PersonalDataRows />
+        <SignOutButton />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,6 +1,100 @@
-import { NavigationBar, Screen } from '../../ui';
+import Archive from 'lucide-react-native/icons/archive';
+import Building2 from 'lucide-react-native/icons/building-2';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import UserX from 'lucide-react-native/icons/user-x';
+import { z } from 'zod';
 
-// SCAFFOLD
+import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
+import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '../../components/passwordFields';
+import { useOwnMemberships } from '../../data/agencies';
+import { useAccountEmail } from '../../data/authentication';
+import { useServices } from '../../services/ServicesContext';
+import { requestConfirmation } from '../../store/overlays';
+import { useSessionStore } from '../../store/session';
+import { Button, NavigationBar, Screen, ScrollContent } from '../../ui';
+import { deleteAccount } from './deleteAccount';
+import { NoticeCard, type NoticeItem } from './NoticeCard';
+
+const deletionSchema = z.object({ password: currentPasswordSchema });
+
+const CONSEQUENCES: NoticeItem[] = [
+  {
+    icon: UserX,
+    tone: 'danger',
+    title: 'Your login and profile are deleted',
+    text: 'So are any unsent notes on this phone. This can’t be undone.',
+  },
+  {
+    icon: CalendarX,
+    tone: 'warning',
+    title: 'You leave every agency',
+    text: 'Your upcoming shifts are unassigned. If you’re clocked in, clock out first.',
+  },
+  {
+    icon: Archive,
+    tone: 'neutral',
+    title: 'Employment records are kept',
+    text: 'Each agency keeps your name, contact details, shifts, clock-ins, notes and timesheets.',
+  },
+];
+
+const OWNER_CONSEQUENCE: NoticeItem = {
+  icon: Building2,
+  tone: 'danger',
+  title: 'An agency you own is closed',
+  text: 'Export its timesheets first. If it has other members, transfer ownership instead.',
+};
+
 export function DeleteAccountScreen() {
-  return <Screen header={<NavigationBar title="DeleteAccount" />}>{null}</Screen>;
+  const services = useServices();
+  const accountEmail = useAccountEmail();
+  const userId = useSessionStore((state) => state.userId ?? '');
+  const isOwner = useOwnMemberships(userId).data?.some((member) => member.isOwner);
+  const { form, submitForm, isSubmitting } = useSchemaForm({
+    schema: deletionSchema,
+    defaultValues: { password: '' },
+    async onSubmit({ password }) {
+      const isConfirmed = await requestConfirmation({
+        title: 'Delete your account?',
+        message:
+          'Your login and profile are removed for good. Your agency keeps its employment records.',
+        confirmLabel: 'Delete account',
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await deleteAccount(services, userId, password);
+      }
+    },
+    fieldsByReason: { wrong_password: 'password' },
+  });
+
+  return (
+    <Screen
+      header={<NavigationBar title="Delete account" />}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button
+            label="Delete my account"
+            variant="destructive"
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <NoticeCard items={isOwner ? [OWNER_CONSEQUENCE, ...CONSEQUENCES] : CONSEQUENCES} />
+        <FormInput
+          form={form}
+          name="password"
+          label="Your password"
+          labelAction={accountEmail !== null && <ForgotPasswordButton email={accountEmail} />}
+          enterKeyHint="done"
+          {...CURRENT_PASSWORD_PROPS}
+        />
+      </ScrollContent>
+    </Screen>
+  );
 }

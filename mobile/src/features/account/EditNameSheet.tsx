@@ -1,0 +1,47 @@
+import { nameSchema } from '@dutymark/domain';
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { showToast } from '../../store/overlays';
+import { Button, Sheet } from '../../ui';
+
+interface EditNameSheetProps {
+  name: string;
+  onSave: (name: string) => Promise<void>;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+const nameFormSchema = z.object({ name: nameSchema });
+
+export function EditNameSheet({ name, onSave, isOpen, onClose }: EditNameSheetProps) {
+  const { form, submitForm, isSubmitting } = useSchemaForm({
+    schema: nameFormSchema,
+    defaultValues: { name },
+    async onSubmit(values) {
+      await onSave(values.name);
+      showToast('Name saved');
+      onClose();
+    },
+  });
+  const { reset } = form;
+  useEffect(() => reset({ name }), [name, reset]);
+
+  return (
+    <Sheet title="Your name" isOpen={isOpen} onClose={onClose}>
+      <FormInput
+        form={form}
+        name="name"
+        label="Name"
+        hint="This is your profile name. The name on shifts and timesheets is set by an admin, under Staff."
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormError form={form} />
+      <Button label="Save name" isBusy={isSubmitting} onPress={submitForm} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import { DeleteAccountScreen } from '../features/account/DeleteAccountScreen';
+import { NoMembershipScreen } from '../features/account/NoMembershipScreen';
+import { PrivacyScreen } from '../features/account/PrivacyScreen';
+import { RegisterAgencyScreen } from '../features/auth/RegisterAgencyScreen';
+import { Stack, StackFrame } from './StackFrame';
+
+export function NoMembershipStack() {
+  return (
+    <StackFrame>
+      <Stack.Screen name="NoMembership" component={NoMembershipScreen} />
+      <Stack.Screen name="RegisterAgency" component={RegisterAgencyScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </StackFrame>
+  );
+}
