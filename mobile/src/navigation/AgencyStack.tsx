@@ -14,6 +14,7 @@ import { TimeRequestScreen } from '../features/hours/TimeRequestScreen';
 import { ComposeMessageScreen } from '../features/messages/ComposeMessageScreen';
 import { InboxScreen } from '../features/messages/InboxScreen';
 import { NotificationSync } from '../features/messages/NotificationSync';
+import { ContactPromptSheet } from '../features/schedule/ContactPromptSheet';
 import { CopyWeekScreen } from '../features/schedule/CopyWeekScreen';
 import { ShiftFormScreen } from '../features/schedule/ShiftFormScreen';
 import { ShiftDetailScreen } from '../features/shiftDetail/ShiftDetailScreen';
@@ -67,6 +68,7 @@ export function AgencyStack({ role }: { role: Role }) {
         <>
           <NotificationSync />
           <OutboxSync />
+          <ContactPromptSheet />
         </>
       }
     >
