@@ -5,10 +5,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 
+import { AssignShiftSheet } from '../../components/AssignShiftSheet';
+import { NotificationPrompt } from '../../components/NotificationPrompt';
 import { PlanWarningBanner } from '../../components/PlanWarningBanner';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
 import { TimezoneNote } from '../../components/TimezoneNote';
+import { useSheetItem } from '../../components/useSheetItem';
 import { useNow } from '../../data/serverTime';
 import { Chip, ChipRow, EmptyState, GroupedList } from '../../ui';
 import { DashboardRow } from './DashboardRow';
@@ -26,6 +29,7 @@ export function DashboardList({ shifts, onRefresh }: { shifts: Shift[]; onRefres
   const now = useNow();
   const [selectedSiteId, setSelectedSiteId] = useState<string | null>(null);
   const [selectedStatus, setSelectedStatus] = useState<ShiftStatus | null>(null);
+  const assignSheet = useSheetItem<Shift>();
 
   const sites = useMemo(() => listShiftSites(shifts), [shifts]);
   const hasShifts = sites.length > 0;
@@ -47,6 +51,7 @@ export function DashboardList({ shifts, onRefresh }: { shifts: Shift[]; onRefres
     <>
       <ReadOnlyBanner />
       <PlanWarningBanner />
+      <NotificationPrompt />
       {hasShifts && (
         <>
           <StatusSummary
@@ -92,12 +97,19 @@ export function DashboardList({ shifts, onRefresh }: { shifts: Shift[]; onRefres
   );
 
   return (
-    <GroupedList
-      sections={sections}
-      renderItem={(shift) => <DashboardRow shift={shift} now={now} actions={null} />}
-      header={header}
-      emptyState={emptyState}
-      onRefresh={onRefresh}
-    />
+    <>
+      <GroupedList
+        sections={sections}
+        renderItem={(shift) => (
+          <DashboardRow shift={shift} now={now} onAssign={assignSheet.openSheet} />
+        )}
+        header={header}
+        emptyState={emptyState}
+        onRefresh={onRefresh}
+      />
+      {assignSheet.item && (
+        <AssignShiftSheet shift={assignSheet.item} {...assignSheet.sheetProps} />
+      )}
+    </>
   );
 }

@@ -3,25 +3,30 @@ import {
   formatTime,
   formatTimeRange,
   getDurationMin,
+  isAssigned,
   type Shift,
   type TimeFormat,
 } from '@dutymark/domain';
+import { spacing } from '@dutymark/theme';
 import { useNavigation } from '@react-navigation/native';
 import Hand from 'lucide-react-native/icons/hand';
+import UserSearch from 'lucide-react-native/icons/user-search';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AssigneeAvatar } from '../../components/AssigneeAvatar';
+import { ContactButtons } from '../../components/ContactButtons';
 import { FlagBadges } from '../../components/ShiftBadges';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { Badge, ListRow, Text, type BadgeProps } from '../../ui';
+import { Badge, Button, ListRow, Text, type BadgeProps } from '../../ui';
 import { ElapsedTime } from './ElapsedTime';
 import { getShiftGroupKey, type ShiftGroupKey } from './shiftGroups';
 
 interface DashboardRowProps {
   shift: Shift;
   now: number;
-  actions: ReactNode;
+  onAssign: (shift: Shift) => void;
 }
 
 function formatShiftTimes(shift: Shift, groupKey: ShiftGroupKey, timeFormat: TimeFormat): string {
@@ -71,24 +76,58 @@ function renderWorkedTime({ clockInAt, clockOutAt }: Shift): ReactNode {
   );
 }
 
-export function DashboardRow({ shift, now, actions }: DashboardRowProps) {
+export function DashboardRow({ shift, now, onAssign }: DashboardRowProps) {
   const navigation = useNavigation();
   const { timeFormat } = useCurrentAgency();
   const groupKey = getShiftGroupKey(shift, now);
   const badges = listBadges(shift, groupKey, now);
 
+  const subtitle = `${shift.siteName} · ${formatShiftTimes(shift, groupKey, timeFormat)}`;
+
+  function renderActions() {
+    if (isAssigned(shift)) {
+      return groupKey === 'late' && <ContactButtons userId={shift.staffUserId} />;
+    }
+    return (
+      <Button
+        label="Assign"
+        accessibilityLabel={`Assign ${subtitle}`}
+        variant="secondary"
+        size="small"
+        onPress={() => onAssign(shift)}
+      />
+    );
+  }
+
   return (
-    <ListRow
-      title={shift.staffName ?? 'Nobody assigned'}
-      subtitle={`${shift.siteName} · ${formatShiftTimes(shift, groupKey, timeFormat)}`}
-      leading={<AssigneeAvatar shift={shift} />}
-      trailing={renderWorkedTime(shift)}
-      actions={actions}
-      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
-    >
-      <FlagBadges flags={shift.flags}>
-        {badges.length > 0 && badges.map((badge) => <Badge key={badge.label} {...badge} />)}
-      </FlagBadges>
-    </ListRow>
+    <>
+      <ListRow
+        title={shift.staffName ?? 'Nobody assigned'}
+        subtitle={subtitle}
+        leading={<AssigneeAvatar shift={shift} />}
+        trailing={renderWorkedTime(shift)}
+        actions={renderActions()}
+        onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+      >
+        <FlagBadges flags={shift.flags}>
+          {badges.length > 0 && badges.map((badge) => <Badge key={badge.label} {...badge} />)}
+        </FlagBadges>
+      </ListRow>
+      {groupKey === 'absence_reported' && (
+        <View style={styles.footer}>
+          <Button
+            label="Find cover"
+            accessibilityLabel={`Find cover for ${shift.staffName}`}
+            icon={UserSearch}
+            size="small"
+            onPress={() => onAssign(shift)}
+          />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

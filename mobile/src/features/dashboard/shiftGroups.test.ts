@@ -13,6 +13,7 @@ it.each([
   ['17:30', {}, 'missed'],
   ['09:05', { hasAbsenceReport: true }, 'absence_reported'],
   ['09:05', { hasAbsenceReport: true, status: 'clocked_in' }, 'clocked_in'],
+  ['09:05', { hasAbsenceReport: true, hasAttendanceReport: true }, 'late'],
   ['17:30', { hasAbsenceReport: true }, 'missed'],
   ['17:30', UNASSIGNED_FIELDS, 'unassigned'],
 ])('at %s groups a 09:00 to 17:30 shift with %j as %s', (time, overrides, expectedKey) => {

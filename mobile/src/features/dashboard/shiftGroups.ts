@@ -1,7 +1,7 @@
 import {
   getShiftStatus,
   isAssigned,
-  isShiftPending,
+  isShiftLocked,
   type Shift,
   type ShiftStatus,
   type Site,
@@ -27,7 +27,7 @@ const GROUP_KEYS: ShiftGroupKey[] = [
 ];
 
 export function getShiftGroupKey(shift: Shift, now: number): ShiftGroupKey {
-  if (isShiftPending(shift, now)) {
+  if (!isShiftLocked(shift, now)) {
     if (!isAssigned(shift)) {
       return 'unassigned';
     }

@@ -1,20 +1,29 @@
+import { getShiftStatus, type Shift } from '@dutymark/domain';
 import { radii } from '@dutymark/theme';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState } from 'react';
 
 import { QueryView } from '../../components/QueryView';
-import { TimezoneNote } from '../../components/TimezoneNote';
-import { combineResults } from '../../data/combineResults';
+import { ShiftActionsSheet } from '../../components/ShiftActionsSheet';
+import { ShiftHoursActions } from '../../components/ShiftHoursActions';
+import { WorkerShiftActions } from '../../components/WorkerShiftActions';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { getErrorDetails } from '../../data/errors';
-import { useShiftRecords } from '../../data/shiftRecords';
-import { useShift } from '../../data/shifts';
-import { useSites } from '../../data/sites';
+import { useNow } from '../../data/serverTime';
 import type { ScreenProps } from '../../routes';
-import { EmptyState, NavigationBar, RowsSkeleton, Screen, ScrollContent, Skeleton } from '../../ui';
-import { AuditTrail } from './AuditTrail';
-import { ShiftHeading } from './ShiftHeading';
-import { ShiftInformation } from './ShiftInformation';
-import { MAP_HEIGHT, ShiftMapCard } from './ShiftMapCard';
+import {
+  EmptyState,
+  IconButton,
+  NavigationBar,
+  RowsSkeleton,
+  Screen,
+  ScrollContent,
+  Skeleton,
+} from '../../ui';
+import { ShiftDetailContent } from './ShiftDetailContent';
+import { MAP_HEIGHT } from './ShiftMapCard';
+import { useShiftWithFallback } from './useShiftWithFallback';
 
 const SKELETON = (
   <>
@@ -24,16 +33,28 @@ const SKELETON = (
   </>
 );
 
+function ShiftMenuButton({ shift }: { shift: Shift }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Shift actions" icon={Ellipsis} onPress={() => setIsOpen(true)} />
+      <ShiftActionsSheet shift={shift} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+function renderFooter(shift: Shift, isAdmin: boolean, now: number) {
+  const status = getShiftStatus(shift, now);
+  if (status === 'completed' || status === 'missed') {
+    return <ShiftHoursActions shift={shift} />;
+  }
+  return isAdmin || status === 'cancelled' ? null : <WorkerShiftActions shift={shift} />;
+}
+
 export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetail'>) {
-  const { shiftId } = route.params;
-  const { collections } = useCurrentAgency();
-  const shiftResult = useShift(shiftId);
-  const result = combineResults({
-    shift: shiftResult,
-    sites: useSites(),
-    events: useShiftRecords(collections.clockEvents, shiftId),
-    notes: useShiftRecords(collections.shiftNotes, shiftId),
-  });
+  const isAdmin = useCurrentAgency().member.role === 'admin';
+  const now = useNow();
+  const shiftResult = useShiftWithFallback(route.params.shiftId);
   const shift = shiftResult.data;
 
   if (shift === null || getErrorDetails(shiftResult.error).reason === 'permission_denied') {
@@ -53,27 +74,21 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
   }
 
   return (
-    <Screen header={<NavigationBar title={shift?.siteName ?? 'Shift'} />}>
-      <QueryView result={result} skeleton={SKELETON}>
-        {({ sites, events, notes }) => {
-          const site = sites.find(({ id }) => id === shift?.siteId);
-          return (
-            shift && (
-              <ScrollContent onRefresh={result.refetch}>
-                <ShiftHeading shift={shift} />
-                {site && <ShiftMapCard shift={shift} site={site} events={events} />}
-                <AuditTrail
-                  shift={shift}
-                  events={events}
-                  notes={notes}
-                  isLive={result.error === null}
-                />
-                {site && <ShiftInformation shift={shift} site={site} />}
-                <TimezoneNote />
-              </ScrollContent>
-            )
-          );
-        }}
+    <Screen
+      header={
+        <NavigationBar
+          title={shift?.siteName ?? 'Shift'}
+          actions={shift && isAdmin && <ShiftMenuButton shift={shift} />}
+        />
+      }
+      footer={shift && renderFooter(shift, isAdmin, now)}
+    >
+      <QueryView result={{ ...shiftResult, data: shift }} skeleton={SKELETON}>
+        {(loadedShift) => (
+          <ScrollContent onRefresh={shiftResult.refetch}>
+            <ShiftDetailContent shift={loadedShift} />
+          </ScrollContent>
+        )}
       </QueryView>
     </Screen>
   );

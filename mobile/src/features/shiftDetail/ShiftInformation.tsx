@@ -2,16 +2,20 @@ import {
   formatCoordinates,
   formatDistance,
   formatDuration,
+  hasAttendance,
   type Shift,
   type Site,
 } from '@dutymark/domain';
+import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Coffee from 'lucide-react-native/icons/coffee';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { IconTile, ListRow, RowGroup, SectionHeading, Text } from '../../ui';
 
 export function ShiftInformation({ shift, site }: { shift: Shift; site: Site }) {
+  const navigation = useNavigation();
   return (
     <>
       <SectionHeading title="Details" />
@@ -33,6 +37,13 @@ export function ShiftInformation({ shift, site }: { shift: Shift; site: Site }) 
           subtitle={`${formatCoordinates(site)} · ${formatDistance(site.radiusM)} radius`}
           leading={<IconTile icon={MapPin} />}
         />
+        {hasAttendance(shift) && (
+          <ListRow
+            title="Notes"
+            leading={<IconTile icon={NotebookPen} />}
+            onPress={() => navigation.navigate('Notes', { shiftId: shift.id })}
+          />
+        )}
       </RowGroup>
     </>
   );
