@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { CrashScreen } from './components/CrashScreen';
 import { useConnectivitySync } from './data/useConnectivitySync';
+import { useIncomingLinks } from './data/useIncomingLinks';
 import { UserQueryProvider } from './data/UserQueryProvider';
 import { useSessionSync } from './data/useSessionSync';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -19,6 +20,7 @@ export function App({ services }: { services: Services }) {
   const { isRestored, userId } = useSessionStore();
   useConnectivitySync(services);
   useSessionSync(services);
+  useIncomingLinks(services);
 
   return (
     <ServicesContext value={services}>
