@@ -1,6 +1,66 @@
-import type { Dependencies } from '../platform/dependencies';
+import type { Shift } from '@dutymark/domain';
+import { forEachAsync, groupBy, union } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
 
-// SCAFFOLD
+import { processDueAgency } from '../billing/processDueAgency';
+import { deliverMessages } from '../messages/deliverMessages';
+import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import type { Dependencies } from '../platform/dependencies';
+import { readPages, requireDocument } from '../platform/documents';
+import { attemptStep } from './attemptStep';
+import { processDueShifts } from './processDueShifts';
+
+const PAGE_SIZE = 500;
+const AGENCY_CONCURRENCY = 20;
+
+async function listDueDocuments<Document>(query: Query<Document>, now: number) {
+  const dueQuery = query.where('nextActionAt', '<=', now).orderBy('nextActionAt');
+  const documents: Document[] = [];
+  for await (const page of readPages(dueQuery, PAGE_SIZE)) {
+    documents.push(...page);
+  }
+  return documents;
+}
+
+/** Delivers once at the end, so each admin gets at most one email from a run. */
+async function runAgencyJobs(
+  dependencies: Dependencies,
+  now: number,
+  agencyId: string,
+  dueShifts: Shift[],
+): Promise<void> {
+  const { firestore } = dependencies;
+  const { agencies } = getRootCollections(firestore);
+  const agency = await requireDocument(firestore, agencies.doc(agencyId));
+  const collections = getAgencyCollections(firestore, agencyId);
+  const scope = { ...dependencies, now, agency, collections };
+
+  const messages = await processDueShifts(scope, dueShifts);
+  if (agency.nextActionAt !== null && agency.nextActionAt <= now) {
+    await attemptStep(`the plan of agency "${agencyId}"`, processDueAgency(scope));
+  }
+  await deliverMessages(scope, messages);
+}
+
+/** Processes every shift and agency whose `nextActionAt` is due. Runs can repeat and overlap. */
 export async function runScheduledJobs(dependencies: Dependencies): Promise<void> {
-  await dependencies.timeProvider.getNow();
+  const { firestore, timeProvider } = dependencies;
+  const now = await timeProvider.getNow();
+  const allShifts: Query = firestore.collectionGroup('shifts');
+  const [dueShifts, dueAgencies] = await Promise.all([
+    listDueDocuments(allShifts as Query<Shift>, now),
+    listDueDocuments(getRootCollections(firestore).agencies, now),
+  ]);
+  const shiftsByAgencyId = groupBy(dueShifts, ({ agencyId }) => agencyId);
+  const dueAgencyIds = dueAgencies.map(({ id }) => id);
+
+  await forEachAsync(
+    union(Object.keys(shiftsByAgencyId), dueAgencyIds),
+    (agencyId) =>
+      attemptStep(
+        `agency "${agencyId}"`,
+        runAgencyJobs(dependencies, now, agencyId, shiftsByAgencyId[agencyId] ?? []),
+      ),
+    { concurrency: AGENCY_CONCURRENCY },
+  );
 }

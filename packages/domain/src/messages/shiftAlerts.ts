@@ -1,5 +1,5 @@
 import type { AssignedShift } from '../shifts/shift';
-import { formatLocalDate, formatTimeRange } from '../time';
+import { describeShift } from '../shifts/shiftMessages';
 import { getShiftMessageId, type ShiftMessage } from './shiftReminders';
 
 const ALERT_TITLE_SUFFIXES = { late: 'is late', missed: 'missed a shift' };
@@ -18,13 +18,12 @@ export function buildShiftAlerts(
   adminUserIds: string[],
   timezone: string,
 ): ShiftMessage[] {
-  const times = formatTimeRange(shift, { timezone, is24Hour: true });
   return adminUserIds.map((toUserId) => ({
     id: `${getShiftMessageId(shift, actionType)}_${toUserId}`,
     toUserId,
     shiftId: shift.id,
     topic: `${actionType}_alert`,
     title: `${shift.staffName} ${ALERT_TITLE_SUFFIXES[actionType]}`,
-    body: `${shift.siteName}, ${formatLocalDate(shift.workDate)}, ${times}. ${describeAttendance(shift)}`,
+    body: `${describeShift(shift, timezone)}. ${describeAttendance(shift)}`,
   }));
 }
