@@ -1,3 +1,4 @@
+import type { PushPayload } from '@dutymark/domain';
 import type { PushService } from '@dutymark/mobile/src/services/pushService';
 import { noop } from 'es-toolkit';
 import type { Functions } from 'firebase/functions';
@@ -6,6 +7,9 @@ import { appendOutput, type PhoneStore } from './phoneState';
 import { subscribeToDevPushes } from './subscribeToDevPushes';
 
 export function createFakePushService(phone: PhoneStore, functions: Functions): PushService {
+  const displayNotification = (payload: PushPayload) =>
+    appendOutput(phone, 'notifications', payload);
+
   return {
     getPermission: () => Promise.resolve(phone.getState().notificationPermission),
 
@@ -19,19 +23,19 @@ export function createFakePushService(phone: PhoneStore, functions: Functions): 
 
     getToken: () => Promise.resolve(phone.getState().pushToken),
 
-    onMessage(listener) {
-      const { pushToken } = phone.getState();
-      if (pushToken === null) {
-        return noop;
-      }
-      return subscribeToDevPushes(functions, pushToken, (payload) => {
-        void appendOutput(phone, 'notifications', payload);
-        listener(payload);
-      });
-    },
-
-    onPress: (listener) =>
+    onMessage: (listener) =>
       phone.subscribe(
+        (state) => state.notifications,
+        (notifications, previous) =>
+          notifications.slice(previous.length).forEach((payload) => listener(payload)),
+      ),
+
+    // The app listens for presses throughout a session, so that subscription drives the polling.
+    onPress(listener) {
+      const { pushToken } = phone.getState();
+      const stopPolling =
+        pushToken === null ? noop : subscribeToDevPushes(functions, pushToken, displayNotification);
+      const unsubscribe = phone.subscribe(
         (state) => state.pressedNotification,
         (payload) => {
           if (payload !== null) {
@@ -40,9 +44,14 @@ export function createFakePushService(phone: PhoneStore, functions: Functions): 
           }
         },
         { fireImmediately: true },
-      ),
+      );
+      return () => {
+        stopPolling();
+        unsubscribe();
+      };
+    },
 
-    displayNotification: (payload) => appendOutput(phone, 'notifications', payload),
+    displayNotification,
     replaceReminders: (reminders) => Promise.resolve(phone.setState({ reminders })),
     clearNotifications: () => Promise.resolve(phone.setState({ notifications: [], reminders: [] })),
     canScheduleExactReminders: () => Promise.resolve(true),

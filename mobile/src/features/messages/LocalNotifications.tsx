@@ -1,0 +1,106 @@
+import { buildPushPayload, type Membership, type Message } from '@dutymark/domain';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+
+import { useAgency } from '../../data/agencies';
+import { getAgencyCollections } from '../../data/collections';
+import { CurrentAgencyContext, useCurrentAgency } from '../../data/currentAgency';
+import { useNotificationStatus } from '../../data/notificationStatus';
+import { useOwnShifts } from '../../data/ownShifts';
+import { convertToDeviceTime, getServerNow } from '../../data/serverTime';
+import { useUnreadMessages } from '../../data/unreadMessages';
+import { useIsForeground } from '../../data/useIsForeground';
+import { useServices } from '../../services/ServicesContext';
+import { listPlannedReminders, type PlannedReminder } from './listPlannedReminders';
+import { selectNewMessages } from './selectNewMessages';
+
+/** Makes the agency of `member` the current one for `children`. */
+function MembershipScope({ member, children }: { member: Membership; children: ReactNode }) {
+  const { firestore } = useServices().firebase;
+  const { is24Hour } = useCurrentAgency().timeFormat;
+  const agency = useAgency(member.agencyId).data;
+  if (!agency) {
+    return null;
+  }
+  const collections = getAgencyCollections(firestore, agency.id);
+  const timeFormat = { timezone: agency.timezone, is24Hour };
+  return (
+    <CurrentAgencyContext value={{ agency, member, collections, timeFormat }}>
+      {children}
+    </CurrentAgencyContext>
+  );
+}
+
+function NewMessageNotifier() {
+  const { push } = useServices();
+  const unreadMessages = useUnreadMessages().data;
+  const previousMessagesRef = useRef<Message[]>(undefined);
+
+  useEffect(() => {
+    if (previousMessagesRef.current && unreadMessages) {
+      for (const message of selectNewMessages(previousMessagesRef.current, unreadMessages)) {
+        void push.displayNotification(buildPushPayload(message));
+      }
+    }
+    previousMessagesRef.current = unreadMessages;
+  }, [push, unreadMessages]);
+  return null;
+}
+
+function ReminderPlanner({
+  onChange,
+}: {
+  onChange: (agencyId: string, reminders: PlannedReminder[]) => void;
+}) {
+  const { agency } = useCurrentAgency();
+  const shifts = useOwnShifts().data;
+
+  useEffect(() => {
+    if (shifts) {
+      onChange(agency.id, listPlannedReminders(shifts, agency, getServerNow()));
+    }
+  }, [agency, onChange, shifts]);
+  return null;
+}
+
+function ReminderScheduler({ reminders }: { reminders: PlannedReminder[] }) {
+  const { push } = useServices();
+  // The clock offset and the alarm permission can change while the app is in the foreground, and
+  // the system keeps only the nearest triggers, so each transition schedules them again.
+  const isForeground = useIsForeground();
+  const canScheduleExactReminders = useNotificationStatus()?.canScheduleExactReminders;
+
+  useEffect(() => {
+    void push.replaceReminders(
+      reminders.map(({ payload, dueAt }) => ({ payload, triggerAt: convertToDeviceTime(dueAt) })),
+    );
+  }, [canScheduleExactReminders, isForeground, push, reminders]);
+  return null;
+}
+
+/** Replaces remote pushes for all of `memberships`, not only for the agency on screen. */
+export function LocalNotifications({ memberships }: { memberships: Membership[] }) {
+  // Undefined until the first shifts load, so starting the app does not cancel existing triggers.
+  const [remindersByAgencyId, setRemindersByAgencyId] =
+    useState<Record<string, PlannedReminder[]>>();
+  const storeReminders = useCallback((agencyId: string, reminders: PlannedReminder[]) => {
+    setRemindersByAgencyId((previous) => ({ ...previous, [agencyId]: reminders }));
+  }, []);
+  const reminders = useMemo(
+    () =>
+      remindersByAgencyId &&
+      memberships.flatMap(({ agencyId }) => remindersByAgencyId[agencyId] ?? []),
+    [memberships, remindersByAgencyId],
+  );
+
+  return (
+    <>
+      {memberships.map((member) => (
+        <MembershipScope key={member.agencyId} member={member}>
+          <NewMessageNotifier />
+          <ReminderPlanner onChange={storeReminders} />
+        </MembershipScope>
+      ))}
+      {reminders && <ReminderScheduler reminders={reminders} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatTime, type Message } from '@dutymark/domain';
+import { radii, spacing } from '@dutymark/theme';
+import { StyleSheet, View } from 'react-native';
+
+import { useCurrentAgency } from '../../data/currentAgency';
+import { Column, IconTile, Row, Text, Touchable, useTheme } from '../../ui';
+import { getMessageRoute } from './getMessageRoute';
+import { TOPIC_ICONS } from './topicIcons';
+
+const PREVIEW_LINE_COUNT = 3;
+
+export function MessageRow({ message, onPress }: { message: Message; onPress: () => void }) {
+  const { colors } = useTheme();
+  const { member, timeFormat } = useCurrentAgency();
+  const { title, body, topic, sentAt, readAt } = message;
+  const isUnread = readAt === null;
+  const sentTime = formatTime(sentAt, timeFormat);
+  // Only a message without a route opens in a sheet; any other must be complete in its row.
+  const isPreview = getMessageRoute(message, member.role) === null;
+
+  return (
+    <Touchable
+      aria-label={`${isUnread ? 'Unread: ' : ''}${title}, ${sentTime}. ${body}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconTile {...TOPIC_ICONS[topic]} />
+      <Column isFlexible>
+        <Row gap="sm" align="baseline">
+          <Column isFlexible>
+            <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
+          </Column>
+          <Text
+            variant={isUnread ? 'label' : 'caption'}
+            tone={isUnread ? 'accent' : 'muted'}
+            isTabular
+          >
+            {sentTime}
+          </Text>
+        </Row>
+        <Row gap="md" align="flex-start">
+          <Column isFlexible>
+            <Text
+              variant="caption"
+              tone={isUnread ? undefined : 'muted'}
+              numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}
+            >
+              {isPreview ? body.replace(/\s+/g, ' ') : body}
+            </Text>
+          </Column>
+          <View style={[styles.unreadDot, isUnread && { backgroundColor: colors.accent }]} />
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  unreadDot: { width: 10, height: 10, marginTop: spacing.xs, borderRadius: radii.pill },
+});

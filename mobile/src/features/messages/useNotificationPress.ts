@@ -1,0 +1,48 @@
+import type { Membership, PushPayload } from '@dutymark/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { create } from 'zustand';
+
+import { useCurrentAgency } from '../../data/currentAgency';
+import { useServices } from '../../services/ServicesContext';
+import { selectAgency } from '../../store/session';
+import { getMessageRoute, INBOX_ROUTES } from './getMessageRoute';
+import { markMessageRead } from './inboxMessages';
+
+// Selecting another agency remounts navigation, so the pending press is stored outside it.
+const usePendingPressStore = create<{ payload: PushPayload | null }>(() => ({ payload: null }));
+
+/** Opens the screen of each tapped notification, in the agency that sent it. */
+export function useNotificationPress(memberships: Membership[]): void {
+  const navigation = useNavigation();
+  const { push } = useServices();
+  const currentAgency = useCurrentAgency();
+  const pendingPayload = usePendingPressStore((state) => state.payload);
+
+  const handlePress = useEffectEvent((payload: PushPayload) => {
+    const recipient = memberships.find(
+      ({ agencyId, userId }) => agencyId === payload.agencyId && userId === payload.toUserId,
+    );
+    if (recipient && recipient.agencyId !== currentAgency.agency.id) {
+      selectAgency(recipient.agencyId);
+      return;
+    }
+    usePendingPressStore.setState({ payload: null });
+    if (recipient) {
+      const route = getMessageRoute(payload, recipient.role);
+      navigation.navigate({ ...(route ?? INBOX_ROUTES[recipient.role]), pop: true });
+      // A message without a route stays unread, which marks it in the inbox.
+      if (route !== null) {
+        markMessageRead(currentAgency, payload.messageId);
+      }
+    }
+  });
+
+  useEffect(() => push.onPress((payload) => usePendingPressStore.setState({ payload })), [push]);
+
+  useEffect(() => {
+    if (pendingPayload !== null) {
+      handlePress(pendingPayload);
+    }
+  }, [pendingPayload]);
+}
