@@ -1,4 +1,5 @@
 import { formatCsvFileName, formatPayrollSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
+import { compact } from 'es-toolkit';
 
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
@@ -15,11 +16,6 @@ export const exportPayrollSummary: AgencyHandler<'exportPayrollSummary'> = async
   );
   return {
     fileName: formatCsvFileName('payroll-summary', period),
-    csv: formatPayrollSummaryCsv(
-      workers.map((worker, index) => ({
-        ...worker,
-        payrollId: memberships[index]?.payrollId ?? null,
-      })),
-    ),
+    csv: formatPayrollSummaryCsv(workers, compact(memberships)),
   };
 };

@@ -25,7 +25,7 @@ function findTimesError(times: ClaimedTimes, { payableMin, now }: RequestContext
     return { field: 'times', message: 'Choose a finish after the start.' };
   }
   if (times.endAt > now) {
-    return { field: 'times', message: 'This time hasn’t happened yet.' };
+    return { field: 'times', message: 'That finish time hasn’t happened yet.' };
   }
   if (claimedMin < 0) {
     return { field: 'breakMin', message: 'The break is longer than the time you worked.' };

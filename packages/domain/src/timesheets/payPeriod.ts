@@ -25,13 +25,22 @@ export function countDays({ fromDate, toDate }: DateRange): number {
   return countDaysBetween(fromDate, toDate) + 1;
 }
 
-/** A range such as 26 January to 25 February is monthly; a range of 28 days is four-weekly. */
-export function buildPayPeriod(range: DateRange): PayPeriod {
-  const isMonthly =
+function isCalendarMonth({ fromDate, toDate }: DateRange): boolean {
+  const month = getMonthRange(fromDate);
+  return fromDate === month.fromDate && toDate === month.toDate;
+}
+
+/** Matches a range such as 26 January to 25 February. A range of 28 days is four-weekly instead. */
+function isOffsetMonth(range: DateRange): boolean {
+  return (
     countDays(range) > SHORTEST_MONTH_DAY_COUNT &&
     moment.utc(range.fromDate).date() <= SHORTEST_MONTH_DAY_COUNT &&
-    addMonths(range.fromDate, 1) === addDays(range.toDate, 1);
-  return { ...range, isMonthly };
+    addMonths(range.fromDate, 1) === addDays(range.toDate, 1)
+  );
+}
+
+export function buildPayPeriod(range: DateRange): PayPeriod {
+  return { ...range, isMonthly: isCalendarMonth(range) || isOffsetMonth(range) };
 }
 
 /** Returns the period that is `offset` periods after `period` in the same cycle. */
@@ -58,8 +67,7 @@ export function findPayPeriod(period: PayPeriod, date: LocalDate): PayPeriod {
 
 /** Gives "January 2027" or "4 – 10 January", with the year if it differs from that of `today`. */
 export function formatPeriod(range: DateRange, today: LocalDate): string {
-  const month = getMonthRange(range.fromDate);
-  if (range.fromDate === month.fromDate && range.toDate === month.toDate) {
+  if (isCalendarMonth(range)) {
     return formatLocalDate(range.fromDate, 'month');
   }
   const endYear = moment.utc(range.toDate).year();

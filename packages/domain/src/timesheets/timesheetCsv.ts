@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 
 import { SHIFT_FLAG_LABELS } from '../shifts/shiftFlags';
+import type { Membership } from '../team/membership';
 import { getLocalDateTime } from '../time';
 import { formatCsv, type CsvCell } from './formatCsv';
 import type { GroupTotals, LineTotals } from './lineTotals';
@@ -53,12 +54,15 @@ export function formatTimesheetCsv(lines: TimesheetLine[], timezone: string): st
   );
 }
 
-export function formatPayrollSummaryCsv(
-  workers: (GroupTotals & { payrollId: string | null })[],
-): string {
+export function formatPayrollSummaryCsv(workers: GroupTotals[], members: Membership[]): string {
+  const payrollIds = new Map(members.map(({ userId, payrollId }) => [userId, payrollId]));
   return formatCsv(
     ['Staff', 'Payroll ID', ...TOTALS_HEADER],
-    workers.map((worker) => [worker.name, worker.payrollId, ...listTotalsCells(worker)]),
+    workers.map((worker) => [
+      worker.name,
+      payrollIds.get(worker.id) ?? null,
+      ...listTotalsCells(worker),
+    ]),
   );
 }
 

@@ -1,0 +1,71 @@
+import { formatPayrollSummaryCsv, formatSiteSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
+import { buildTestLine } from '@dutymark/domain/testing';
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { buildTimesheet, EMPTY_FILTER } from './buildTimesheet';
+import { listSections } from './timesheetViews';
+
+const pendingRequest = { shiftId: 'shift-1' };
+
+it.each([
+  ['an unflagged draft', {}, [], 0, 1],
+  ['a flagged draft', { flags: ['late'] }, [], 1, 0],
+  ['a flagged draft whose request was resolved', { flags: ['missed'], isReviewed: true }, [], 0, 1],
+  ['a draft with a pending request', {}, [pendingRequest], 1, 0],
+  ['an approved line with a pending request', { status: 'approved' }, [pendingRequest], 1, 0],
+  ['a flagged approved line', { flags: ['late'], status: 'approved' }, [], 0, 0],
+  ['a flagged open line', { flags: ['late'], isOpen: true }, [], 0, 0],
+])('classifies %s', (_, overrides, requests, reviewCount, readyCount) => {
+  const timesheet = buildTimesheet([buildTestLine(overrides)], requests, EMPTY_FILTER);
+
+  expect(timesheet.reviewRows).toHaveLength(reviewCount);
+  expect(timesheet.readyRows).toHaveLength(readyCount);
+});
+
+it('applies the filter to the totals but not to the draft count', () => {
+  const lines = [buildTestLine(), buildTestLine({ siteId: 'site-2', verifiedMin: 60 })];
+
+  expect(buildTimesheet(lines, [], { ...EMPTY_FILTER, siteId: 'site-2' })).toMatchObject({
+    totals: { payableMin: 60 },
+    periodDraftCount: 2,
+  });
+});
+
+const lineArbitrary = fc
+  .record({
+    id: fc.uuid(),
+    staffUserId: fc.constantFrom('worker-1', 'worker-2', 'worker-3'),
+    staffName: fc.string({ unit: 'grapheme' }),
+    siteId: fc.constantFrom('site-1', 'site-2', 'constructor'),
+    siteName: fc.string(),
+    workDate: fc.constantFrom('2027-01-11', '2027-01-12'),
+    verifiedMin: fc.nat(900),
+    adjustmentMin: fc.integer({ min: -120, max: 120 }),
+  })
+  .map(buildTestLine);
+
+const sumValues = (items, getValue) => items.reduce((sum, item) => sum + Number(getValue(item)), 0);
+
+it.each([
+  ['verifiedMin', 'Verified (min)', (line) => line.verifiedMin],
+  ['adjustmentMin', 'Adjustment (min)', (line) => line.adjustmentMin],
+  ['payableMin', 'Payable (min)', (line) => line.verifiedMin + line.adjustmentMin],
+])('totals %s on screen and in both summaries as the sum of the lines', (field, column, getMin) => {
+  const sumColumn = (csv) =>
+    sumValues(Papa.parse(csv, { header: true, skipEmptyLines: true }).data, (row) => row[column]);
+
+  const property = fc.property(fc.array(lineArbitrary, { maxLength: 60, size: 'max' }), (lines) => {
+    const timesheet = buildTimesheet(lines, [], EMPTY_FILTER);
+    const sumView = (view) =>
+      sumValues(listSections(view, timesheet)[0].items, (row) => row[field]);
+    const expected = sumValues(lines, getMin);
+
+    expect(timesheet.totals[field]).toBe(expected);
+    expect(sumView('staff')).toBe(expected);
+    expect(sumView('site')).toBe(expected);
+    expect(sumColumn(formatPayrollSummaryCsv(sumLinesByGroup(lines, 'staff'), []))).toBe(expected);
+    expect(sumColumn(formatSiteSummaryCsv(sumLinesByGroup(lines, 'site')))).toBe(expected);
+  });
+  fc.assert(property, { seed: 1, numRuns: 50 });
+});
