@@ -46,7 +46,7 @@ function describeAvailability(
 ): Pick<AssignmentOption, 'availability' | 'description' | 'trailing'> {
   const description = compact([
     overlappingShift &&
-      `${overlappingShift.siteName}, ${formatTimeRange(overlappingShift, timeFormat)}`,
+      `At ${overlappingShift.siteName} ${formatTimeRange(overlappingShift, timeFormat)}`,
     `${formatDuration(weekMin)} that week`,
     member.status === 'invited' && 'invite pending',
   ]).join(' · ');

@@ -1,6 +1,36 @@
-import { NavigationBar, Screen } from '../../ui';
+import { formatLocalDate } from '@dutymark/domain';
+import { radii } from '@dutymark/theme';
 
-// SCAFFOLD
+import { QueryView } from '../../components/QueryView';
+import { useOpenClockOnLaunch } from '../../components/useOpenClockOnLaunch';
+import { useCurrentAgency, useToday } from '../../data/currentAgency';
+import { useOwnShifts } from '../../data/ownShifts';
+import { useNowSelector } from '../../data/serverTime';
+import { RowsSkeleton, Screen, Skeleton, TitleBar } from '../../ui';
+import { MyShiftsList } from './MyShiftsList';
+import { formatGreeting } from './myShiftsText';
+
+const SKELETON = (
+  <>
+    <Skeleton height={228} radius={radii.dialog} />
+    <RowsSkeleton rowCount={3} />
+  </>
+);
+
 export function MyShiftsScreen() {
-  return <Screen header={<NavigationBar title="MyShifts" />}>{null}</Screen>;
+  const { agency, member } = useCurrentAgency();
+  const today = useToday();
+  const greeting = useNowSelector((now) => formatGreeting(member.name, agency.timezone, now));
+  const result = useOwnShifts();
+  useOpenClockOnLaunch();
+
+  return (
+    <Screen
+      header={<TitleBar title={greeting} caption={`${agency.name} · ${formatLocalDate(today)}`} />}
+    >
+      <QueryView result={result} skeleton={SKELETON}>
+        {(ownShifts) => <MyShiftsList ownShifts={ownShifts} onRefresh={result.refetch} />}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,6 +1,159 @@
-import { NavigationBar, Screen } from '../../ui';
+import {
+  addDays,
+  formatCount,
+  formatDateRange,
+  formatDuration,
+  formatLocalDate,
+  getWeekRange,
+  getWeekStart,
+  sumScheduledMin,
+  type LocalDate,
+  type Shift,
+} from '@dutymark/domain';
+import { spacing } from '@dutymark/theme';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-// SCAFFOLD
-export function ScheduleScreen() {
-  return <Screen header={<NavigationBar title="Schedule" />}>{null}</Screen>;
+import { AssignShiftSheet } from '../../components/AssignShiftSheet';
+import { formatWeekName } from '../../components/formatWeekName';
+import { StaleBanner } from '../../components/QueryView';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
+import { ShiftActionsSheet } from '../../components/ShiftActionsSheet';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { useSheetItem } from '../../components/useSheetItem';
+import { useToday } from '../../data/currentAgency';
+import { useMembers } from '../../data/members';
+import { useShiftsInRange } from '../../data/shiftsInRange';
+import type { AdminTabParams, ScreenProps } from '../../routes';
+import { Card, GroupedList, IconButton, Pager, Row, Screen, Text, TitleBar } from '../../ui';
+import { ScheduleEmptyState } from './ScheduleEmptyState';
+import { ScheduleFilterRow } from './ScheduleFilterRow';
+import { ScheduleRow } from './ScheduleRow';
+import { buildScheduleSections, EMPTY_FILTER, filterShifts } from './scheduleSections';
+import { WeekStrip } from './WeekStrip';
+
+type ScheduleScreenProps = CompositeScreenProps<
+  BottomTabScreenProps<AdminTabParams, 'ShiftsTab'>,
+  ScreenProps<'AdminTabs'>
+>;
+
+function ShiftTotals({ label, shifts }: { label: string; shifts: Shift[] }) {
+  const shiftCount = shifts.filter(({ status }) => status !== 'cancelled').length;
+  return (
+    <Text variant="caption" tone="muted">
+      {label}: {formatCount(shiftCount, 'shift')} ·{' '}
+      <Text variant="label">{formatDuration(sumScheduledMin(shifts))}</Text>
+    </Text>
+  );
 }
+
+export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
+  const today = useToday();
+  const date = route.params?.date ?? today;
+  const week = getWeekRange(date);
+  const result = useShiftsInRange(week);
+  const invitedMembers = useMembers().data?.filter(({ status }) => status === 'invited');
+  const invitedUserIds = new Set<string | null>(invitedMembers?.map(({ userId }) => userId));
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const actionsSheet = useSheetItem<Shift>();
+  const assignSheet = useSheetItem<Shift>();
+
+  const weekShifts = filterShifts(result.data ?? [], filter);
+  const dayShifts = weekShifts.filter(({ workDate }) => workDate === date);
+  const getLatestRevision = (shift: Shift) =>
+    result.data?.find(({ id }) => id === shift.id) ?? shift;
+  // Without a `date` parameter, the selection follows the current date past midnight.
+  const selectDate = (selectedDate: LocalDate) =>
+    navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });
+  const openShiftForm = () =>
+    navigation.navigate('ShiftForm', { date, staffUserId: filter.staffUserId ?? undefined });
+
+  function openWeekCopy(): void {
+    // An empty week is the likely target of the copy, not its source.
+    const weekStart = result.data?.length === 0 ? addDays(week.fromDate, -7) : week.fromDate;
+    navigation.navigate('CopyWeek', { weekStart });
+  }
+
+  const listHeader = (
+    <>
+      {result.data && result.error && <StaleBanner result={result} />}
+      <ReadOnlyBanner />
+      <Card gap="xs">
+        <Pager
+          title={formatWeekName(date, today)}
+          unitName="week"
+          onPrevious={() => selectDate(addDays(date, -7))}
+          onNext={() => selectDate(addDays(date, 7))}
+        />
+        <WeekStrip selectedDate={date} weekShifts={weekShifts} onSelect={selectDate} />
+      </Card>
+      <ScheduleFilterRow
+        filter={filter}
+        onChange={setFilter}
+        onTodayPress={week.fromDate === getWeekStart(today) ? undefined : () => selectDate(today)}
+      />
+      {weekShifts.length > 0 && (
+        <Row gap="xs" justify="space-between" canWrap style={styles.totals}>
+          <ShiftTotals label={formatLocalDate(date, 'weekday')} shifts={dayShifts} />
+          <ShiftTotals label="Week" shifts={weekShifts} />
+        </Row>
+      )}
+      <TimezoneNote />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <TitleBar
+          title="Shifts"
+          caption={formatDateRange(week)}
+          actions={
+            <>
+              <IconButton label="Copy week" icon={Copy} onPress={openWeekCopy} />
+              <IconButton label="New shift" icon={Plus} variant="primary" onPress={openShiftForm} />
+            </>
+          }
+        />
+      }
+    >
+      <GroupedList
+        header={listHeader}
+        sections={buildScheduleSections(dayShifts)}
+        onRefresh={result.refetch}
+        renderItem={(shift) => (
+          <ScheduleRow
+            shift={shift}
+            isInvitePending={invitedUserIds.has(shift.staffUserId)}
+            onPress={() => actionsSheet.openSheet(shift)}
+            onAssignPress={() => assignSheet.openSheet(shift)}
+          />
+        )}
+        emptyState={
+          <ScheduleEmptyState
+            date={date}
+            result={result}
+            onAddShift={openShiftForm}
+            onClearFilter={() => setFilter(EMPTY_FILTER)}
+          />
+        }
+      />
+      {actionsSheet.item && (
+        <ShiftActionsSheet
+          shift={getLatestRevision(actionsSheet.item)}
+          hasDetailsLink
+          {...actionsSheet.sheetProps}
+        />
+      )}
+      {assignSheet.item && (
+        <AssignShiftSheet shift={getLatestRevision(assignSheet.item)} {...assignSheet.sheetProps} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { paddingHorizontal: spacing.xs } });
