@@ -1,9 +1,16 @@
-import type { Auth, UserIdentifier, UserRecord } from 'firebase-admin/auth';
+import {
+  FirebaseAuthError,
+  type Auth,
+  type UserIdentifier,
+  type UserRecord,
+} from 'firebase-admin/auth';
 
 import type { Caller } from '../platform/handler';
 import { createFieldRefusal } from '../platform/refusal';
 
-const DUPLICATE_ACCOUNT_CODES: unknown[] = ['auth/uid-already-exists', 'auth/email-already-exists'];
+function hasErrorCode(error: unknown, codes: string[]): boolean {
+  return error instanceof FirebaseAuthError && codes.includes(error.code);
+}
 
 export async function findAccount(
   auth: Auth,
@@ -29,8 +36,22 @@ export async function createAccount(
   try {
     return await auth.createUser(credentials);
   } catch (error) {
-    const isDuplicate = DUPLICATE_ACCOUNT_CODES.includes((error as { code?: unknown }).code);
+    const isDuplicate = hasErrorCode(error, [
+      'auth/uid-already-exists',
+      'auth/email-already-exists',
+    ]);
     throw isDuplicate ? duplicateRefusal : error;
+  }
+}
+
+/** Succeeds if a concurrent call has already deleted the account. */
+export async function deleteAuthAccount(auth: Auth, uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if (!hasErrorCode(error, ['auth/user-not-found'])) {
+      throw error;
+    }
   }
 }
 

@@ -8,7 +8,7 @@ import type { AccountContext, AccountHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { hashText } from '../platform/tokens';
 import { prepareMemberRemoval } from '../team/prepareMemberRemoval';
-import { findAccount, isSignedInTo } from './authAccounts';
+import { deleteAuthAccount, findAccount, isSignedInTo } from './authAccounts';
 import { prepareAgencyClosure } from './prepareAgencyClosure';
 import { queryMemberships } from './userRecords';
 
@@ -60,6 +60,6 @@ export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, c
     transaction.delete(reservedUserIds.doc(hashText(account.email ?? '')));
   });
   // The account is deleted last, so its user can repeat the call after a failure.
-  await auth.deleteUsers([account.uid]);
+  await deleteAuthAccount(auth, account.uid);
   return {};
 };

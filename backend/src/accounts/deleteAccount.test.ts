@@ -1,0 +1,111 @@
+import { MINUTE_MS } from '@dutymark/domain';
+
+import { createAccountFixture } from './testing/createAccountFixture';
+
+let fixture;
+beforeEach(async () => {
+  fixture = await createAccountFixture();
+});
+
+function deleteAccount(caller) {
+  return fixture.call('deleteAccount', {}, caller);
+}
+
+async function readStatus(agencyFixture, { userId }) {
+  return (await agencyFixture.readDocument('memberships', userId)).status;
+}
+
+it('refuses a signed-out caller', async () => {
+  await expect(deleteAccount(null)).toBeRefused('unauthenticated');
+});
+
+describe('for a worker', () => {
+  let user;
+  beforeEach(async () => {
+    user = await fixture.createAccount();
+  });
+
+  it('removes the login and the profile', async () => {
+    await deleteAccount(user);
+
+    expect((await fixture.auth.listUsers()).users).toEqual([]);
+    expect(await fixture.readUser(user.userId)).toBeUndefined();
+  });
+
+  it('deactivates active and invited memberships', async () => {
+    const otherAgency = await fixture.createOtherAgency();
+    await fixture.createInvite(otherAgency);
+
+    await deleteAccount(user);
+
+    expect(await readStatus(fixture, user)).toBe('deactivated');
+    expect(await readStatus(otherAgency, user)).toBe('deactivated');
+  });
+
+  it('unassigns pending shifts and keeps timesheet lines', async () => {
+    const shift = await fixture.seedShift({ staffUserId: user.userId });
+    const line = await fixture.seedLine({ staffUserId: user.userId });
+
+    await deleteAccount(user);
+
+    expect(await fixture.readDocument('shifts', shift.id)).toMatchObject({ staffUserId: null });
+    expect(await fixture.readCollection('timesheetLines')).toEqual([line]);
+  });
+
+  it('changes nothing while the worker is clocked in at any agency', async () => {
+    const otherAgency = await fixture.createOtherAgency();
+    await otherAgency.seedMember(user);
+    await otherAgency.seedShift({ staffUserId: user.userId, status: 'clocked_in' });
+
+    await expect(deleteAccount(user)).toBeRefused('member_clocked_in');
+    expect(await readStatus(fixture, user)).toBe('active');
+  });
+
+  it('gives a later account with the same email a new id', async () => {
+    await deleteAccount(user);
+
+    expect((await fixture.createAccount()).userId).not.toBe(user.userId);
+  });
+
+  it('succeeds when called concurrently and repeated', async () => {
+    await Promise.all([deleteAccount(user), deleteAccount(user)]);
+
+    expect(await deleteAccount(user)).toEqual({});
+  });
+
+  it('completes on a retry after Auth failed', async () => {
+    jest.spyOn(fixture.auth, 'deleteUser').mockRejectedValueOnce(new Error('Auth is unavailable.'));
+    await expect(deleteAccount(user)).rejects.toThrow('Auth is unavailable.');
+
+    await deleteAccount(user);
+
+    expect((await fixture.auth.listUsers()).users).toEqual([]);
+  });
+});
+
+describe('for an owner', () => {
+  beforeEach(() =>
+    fixture.auth.createUser({ uid: fixture.owner.userId, email: fixture.owner.email }),
+  );
+
+  it('refuses a sign-in that is older than 5 minutes', async () => {
+    const session = { ...fixture.owner, authTime: Date.now() - 6 * MINUTE_MS };
+
+    await expect(deleteAccount(session)).toBeRefused('recent_sign_in_required');
+  });
+
+  it('refuses while the agency has another active member', async () => {
+    await expect(deleteAccount(fixture.owner)).toBeRefused('ownership_transfer_required');
+    expect(await readStatus(fixture, fixture.owner)).toBe('active');
+  });
+
+  it('cancels an agency with no other active member, and its invites', async () => {
+    await fixture.callAs(fixture.owner, 'deactivateMember', { userId: fixture.worker.userId });
+    const { token } = await fixture.createInvite();
+
+    await deleteAccount(fixture.owner);
+
+    expect(await fixture.readAgency()).toMatchObject({ status: 'cancelled' });
+    await expect(fixture.call('getInvite', { token })).toBeRefused('invite_invalid');
+  });
+});
