@@ -72,3 +72,8 @@ export function buildTrialAgency(
     createdAt: now,
   };
 }
+
+export function formatTierCapacity(tier: PlanTier): string {
+  const seatLimit = SEAT_LIMITS[tier];
+  return seatLimit === null ? 'Unlimited staff' : `Up to ${seatLimit} staff`;
+}

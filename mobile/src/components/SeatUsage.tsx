@@ -1,0 +1,38 @@
+import { formatCount } from '@dutymark/domain';
+import type { ReactNode } from 'react';
+
+import { useCurrentAgency } from '../data/currentAgency';
+import { Column, ProgressBar, Row, Text } from '../ui';
+
+interface SeatUsageProps {
+  usedSeatCount: number;
+  /** Replaces the count of free seats. */
+  trailing?: ReactNode;
+}
+
+export function SeatUsage({ usedSeatCount, trailing }: SeatUsageProps) {
+  const { seatLimit } = useCurrentAgency().agency;
+  const [usage, availability] =
+    seatLimit === null
+      ? [`${formatCount(usedSeatCount, 'seat')} used`, 'No limit']
+      : [`${usedSeatCount} of ${seatLimit} seats used`, `${seatLimit - usedSeatCount} free`];
+  return (
+    <Column gap="md">
+      <Row gap="sm" justify="space-between" canWrap>
+        <Text variant="bodyStrong">{usage}</Text>
+        {trailing ?? (
+          <Text variant="caption" tone="muted">
+            {availability}
+          </Text>
+        )}
+      </Row>
+      {seatLimit !== null && (
+        <ProgressBar
+          label="Seats used"
+          fraction={usedSeatCount / seatLimit}
+          tone={usedSeatCount < seatLimit ? 'accent' : 'warning'}
+        />
+      )}
+    </Column>
+  );
+}
