@@ -5,21 +5,23 @@ import {
   getPlanState,
 } from '@dutymark/domain';
 
+import type { QueuedMessage } from '../messages/writeMessage';
 import { requireDocument } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
-import { runTransaction } from '../platform/transactions';
+import { commitWithMessages } from '../platform/transactions';
 import { listActiveAdmins } from '../team/listActiveAdmins';
 import { getAgencyReference } from '../team/references';
 
 /**
  * Stores the agency's status at `now`, alerts its admins and advances `nextActionAt`. The alert
- * describes the current state, so a late run sends one alert, and a repeated run sends none.
+ * describes the current state, so a late run writes one alert, and a repeated run writes none.
+ * Returns the alerts undelivered.
  */
-export async function processDueAgency(scope: AgencyScope): Promise<void> {
+export async function processDueAgency(scope: AgencyScope): Promise<QueuedMessage[]> {
   const { now } = scope;
   const admins = await listActiveAdmins(scope);
 
-  await runTransaction(scope, async (transaction, queueMessage) => {
+  const { messages } = await commitWithMessages(scope, async (transaction, queueMessage) => {
     const agencyReference = getAgencyReference(scope);
     const agency = advanceAgencyStatus(await requireDocument(transaction, agencyReference), now);
     if (agency.nextActionAt === null || now < agency.nextActionAt) {
@@ -35,4 +37,5 @@ export async function processDueAgency(scope: AgencyScope): Promise<void> {
       }
     }
   });
+  return messages;
 }
