@@ -1,0 +1,1 @@
+module.exports = require('@dutymark/mobile/babel.config');
