@@ -78,7 +78,7 @@ export const timezoneSchema = z.string().refine(isValidTimezone, 'Choose a time 
 
 export const localDateSchema = z
   .string()
-  .refine(isValidLocalDate, 'Choose a valid date.')
+  .refine(isValidLocalDate, { message: 'Choose a valid date.', abort: true })
   .regex(SUPPORTED_YEAR_PATTERN, 'Choose a date between 2000 and 2099.');
 
 export const localDateTimeSchema = z
