@@ -14,8 +14,8 @@ import { readDocuments, requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transactions';
+import { queueAdminAlerts } from '../shifts/queueAdminAlerts';
 import { writeShiftChanges } from '../shifts/writeShiftChanges';
-import { listActiveAdmins } from '../team/listActiveAdmins';
 import { listUnrejectedReports } from './listUnrejectedReports';
 import { requireAttendance } from './requireAttendance';
 import { requireOwnShift } from './requireOwnShift';
@@ -66,10 +66,9 @@ export const createAttendanceReport: AgencyHandler<'createAttendanceReport'> = (
     const shift = requireOwnShift(request.shiftId, storedShift, member);
     requireReportableShift(shift, request, now);
 
-    const [earlierReports, site, admins] = await Promise.all([
+    const [earlierReports, site] = await Promise.all([
       shift.hasAttendanceReport ? listUnrejectedReports(transaction, context, shift.id) : [],
       requireDocument(firestore, collections.sites.doc(shift.siteId)),
-      listActiveAdmins(context),
     ]);
     // One unrejected report of each type per shift bounds the alerts that a worker can cause.
     const earlierReport = earlierReports.find(({ type }) => type === request.type);
@@ -89,7 +88,6 @@ export const createAttendanceReport: AgencyHandler<'createAttendanceReport'> = (
     };
     transaction.create(reportReference, report);
     writeShiftChanges(transaction, context, shift, { hasAttendanceReport: true });
-    const alert = buildAlert(shift, request, agency.timezone);
-    admins.forEach(({ userId }) => queueMessage({ ...alert, toUserId: userId }));
+    await queueAdminAlerts(queueMessage, context, buildAlert(shift, request, agency.timezone));
     return { report };
   });

@@ -6,8 +6,9 @@ export function formatTimeOnShift(
   instant: number,
   { workDate }: Pick<Shift, 'workDate'>,
   timeFormat: TimeFormat,
+  formatTimeOfDay = formatTime,
 ): string {
   const date = getLocalDate(instant, timeFormat.timezone);
-  const time = formatTime(instant, timeFormat);
+  const time = formatTimeOfDay(instant, timeFormat);
   return date === workDate ? time : `${formatLocalDate(date)}, ${time}`;
 }

@@ -1,0 +1,25 @@
+import { parseTestTime } from '@dutymark/domain/testing';
+import { expect } from '@playwright/test';
+
+/** Freezes the phone's own clock at a London `YYYY-MM-DDTHH:mm`. Timers keep running. */
+export async function setDeviceTime(phone, localDateTime) {
+  await phone.page.evaluate((instant) => {
+    Date.now = () => instant;
+  }, parseTestTime(localDateTime));
+  await phone.returnToForeground();
+}
+
+export async function addNote(phone, text) {
+  await phone.fillField('Note', text);
+  await phone.pressButton('Add note');
+  await expect(phone.getField('Note')).toHaveValue('');
+}
+
+export async function confirmClockOut(phone) {
+  await phone.pressButton('Clock out');
+  await phone.answerDialog('Clock out');
+}
+
+export function expectWatchCount(phone, expectedCount) {
+  return expect.poll(async () => (await phone.getState()).locationWatchCount).toBe(expectedCount);
+}
