@@ -72,6 +72,14 @@ it('processes a due agency that has no due shift', async () => {
   expect(fixture.emails).toMatchObject([{ to: fixture.owner.email }]);
 });
 
+it('combines a plan alert and a shift alert in one email', async () => {
+  await endTrialAt('2027-01-12T09:05', { requestedTier: 'small' });
+
+  await fixture.runJobsAt('2027-01-12T09:05');
+
+  expect(fixture.emails).toMatchObject([{ subject: 'Harbour Care: 2 new alerts' }]);
+});
+
 it('processes the other agencies when one fails', async () => {
   jest.spyOn(logger, 'error').mockImplementation(noop);
   const failingFixture = await createTestAgency({}, fixture.backend);

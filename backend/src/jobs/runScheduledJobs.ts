@@ -35,11 +35,12 @@ async function runAgencyJobs(
   const collections = getAgencyCollections(firestore, agencyId);
   const scope = { ...dependencies, now, agency, collections };
 
-  const messages = await processDueShifts(scope, dueShifts);
-  if (agency.nextActionAt !== null && agency.nextActionAt <= now) {
-    await attemptStep(`the plan of agency "${agencyId}"`, processDueAgency(scope));
-  }
-  await deliverMessages(scope, messages);
+  const shiftMessages = await processDueShifts(scope, dueShifts);
+  const isPlanDue = agency.nextActionAt !== null && agency.nextActionAt <= now;
+  const planMessages = isPlanDue
+    ? await attemptStep(`the plan of agency "${agencyId}"`, processDueAgency(scope))
+    : undefined;
+  await deliverMessages(scope, [...(planMessages ?? []), ...shiftMessages]);
 }
 
 /** Processes every shift and agency whose `nextActionAt` is due. Runs can repeat and overlap. */
