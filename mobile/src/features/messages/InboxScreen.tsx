@@ -8,13 +8,13 @@ import { TimezoneNote } from '../../components/TimezoneNote';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { EmptyState, GroupedList, Screen } from '../../ui';
-import { getMessageRoute } from './getMessageRoute';
 import { groupMessagesByDay } from './groupMessagesByDay';
 import { InboxHeader } from './InboxHeader';
 import { markMessageRead, useInboxMessages } from './inboxMessages';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import { UnreadSummary } from './UnreadSummary';
+import { useMessageRouting } from './useMessageRouting';
 
 function EmptyInbox() {
   const navigation = useNavigation();
@@ -37,6 +37,7 @@ export function InboxScreen() {
   const navigation = useNavigation();
   const currentAgency = useCurrentAgency();
   const today = useToday();
+  const getRoute = useMessageRouting();
   const { result, loadNextPage } = useInboxMessages();
   const { item: sheetMessage, sheetProps, openSheet } = useSheetItem<Message>();
 
@@ -44,7 +45,7 @@ export function InboxScreen() {
     if (message.readAt === null) {
       markMessageRead(currentAgency, message.id);
     }
-    const route = getMessageRoute(message, currentAgency.member.role);
+    const route = getRoute(message);
     if (route === null) {
       openSheet(message);
     } else {
@@ -59,7 +60,11 @@ export function InboxScreen() {
           <GroupedList
             sections={groupMessagesByDay(messages, today, currentAgency.agency.timezone)}
             renderItem={(message) => (
-              <MessageRow message={message} onPress={() => openMessage(message)} />
+              <MessageRow
+                message={message}
+                isPreview={getRoute(message) === null}
+                onPress={() => openMessage(message)}
+              />
             )}
             header={
               messages.length > 0 && (

@@ -30,19 +30,25 @@ function MembershipScope({ member, children }: { member: Membership; children: R
   );
 }
 
+function useHasExactTriggers(): boolean {
+  return useNotificationStatus()?.canScheduleExactReminders === true;
+}
+
 function NewMessageNotifier() {
   const { push } = useServices();
   const unreadMessages = useUnreadMessages().data;
+  const hasExactTriggers = useHasExactTriggers();
   const previousMessagesRef = useRef<Message[]>(undefined);
 
   useEffect(() => {
-    if (previousMessagesRef.current && unreadMessages) {
-      for (const message of selectNewMessages(previousMessagesRef.current, unreadMessages)) {
+    const previousMessages = previousMessagesRef.current;
+    if (previousMessages && unreadMessages) {
+      for (const message of selectNewMessages(previousMessages, unreadMessages, hasExactTriggers)) {
         void push.displayNotification(buildPushPayload(message));
       }
     }
     previousMessagesRef.current = unreadMessages;
-  }, [push, unreadMessages]);
+  }, [hasExactTriggers, push, unreadMessages]);
   return null;
 }
 
@@ -64,16 +70,16 @@ function ReminderPlanner({
 
 function ReminderScheduler({ reminders }: { reminders: PlannedReminder[] }) {
   const { push } = useServices();
-  // The clock offset and the alarm permission can change while the app is in the foreground, and
-  // the system keeps only the nearest triggers, so each transition schedules them again.
+  // The system keeps only the nearest triggers and the clock offset can change, so they are
+  // scheduled again whenever the app enters or leaves the foreground.
   const isForeground = useIsForeground();
-  const canScheduleExactReminders = useNotificationStatus()?.canScheduleExactReminders;
+  const hasExactTriggers = useHasExactTriggers();
 
   useEffect(() => {
     void push.replaceReminders(
       reminders.map(({ payload, dueAt }) => ({ payload, triggerAt: convertToDeviceTime(dueAt) })),
     );
-  }, [canScheduleExactReminders, isForeground, push, reminders]);
+  }, [hasExactTriggers, isForeground, push, reminders]);
   return null;
 }
 

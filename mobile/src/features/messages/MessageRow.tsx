@@ -4,19 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentAgency } from '../../data/currentAgency';
 import { Column, IconTile, Row, Text, Touchable, useTheme } from '../../ui';
-import { getMessageRoute } from './getMessageRoute';
 import { TOPIC_ICONS } from './topicIcons';
 
 const PREVIEW_LINE_COUNT = 3;
 
-export function MessageRow({ message, onPress }: { message: Message; onPress: () => void }) {
+interface MessageRowProps {
+  message: Message;
+  /** Shortens the body. Set it only if `onPress` displays the complete text. */
+  isPreview: boolean;
+  onPress: () => void;
+}
+
+export function MessageRow({ message, isPreview, onPress }: MessageRowProps) {
   const { colors } = useTheme();
-  const { member, timeFormat } = useCurrentAgency();
+  const { timeFormat } = useCurrentAgency();
   const { title, body, topic, sentAt, readAt } = message;
   const isUnread = readAt === null;
   const sentTime = formatTime(sentAt, timeFormat);
-  // Only a message without a route opens in a sheet; any other must be complete in its row.
-  const isPreview = getMessageRoute(message, member.role) === null;
 
   return (
     <Touchable

@@ -2,7 +2,7 @@ import type { MessageContent, Role } from '@dutymark/domain';
 
 import type { StackParams } from '../../routes';
 
-type Route = {
+export type Route = {
   [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
 }[keyof StackParams];
 
@@ -11,9 +11,9 @@ export const INBOX_ROUTES: Record<Role, Route> = {
   staff: { name: 'StaffTabs', params: { screen: 'InboxTab' } },
 };
 
-type MessageSubject = Pick<MessageContent, 'topic' | 'shiftId'>;
+export type MessageSubject = Pick<MessageContent, 'topic' | 'shiftId'>;
 
-function getStaffRoute({ topic, shiftId }: MessageSubject): Route | null {
+function getStaffRoute({ topic, shiftId }: MessageSubject, isClockShift: boolean): Route | null {
   // Staff can no longer read an offered shift once a colleague has claimed it.
   if (topic === 'shift_offer' || (topic === 'shift_change' && shiftId === null)) {
     return { name: 'StaffTabs', params: { screen: 'MyShiftsTab' } };
@@ -25,7 +25,7 @@ function getStaffRoute({ topic, shiftId }: MessageSubject): Route | null {
     case 'shift_reminder':
     case 'shift_late':
     case 'clock_out_reminder':
-      return { name: 'Clock', params: { shiftId } };
+      return { name: isClockShift ? 'Clock' : 'ShiftDetail', params: { shiftId } };
     case 'auto_clock_out':
       return { name: 'TimeRequest', params: { shiftId } };
     default:
@@ -40,7 +40,14 @@ function getAdminRoute({ topic, shiftId }: MessageSubject): Route | null {
   return shiftId === null ? null : { name: 'ShiftDetail', params: { shiftId } };
 }
 
-/** Returns the screen that a message leads to among those of `role`, or null if there is none. */
-export function getMessageRoute(message: MessageSubject, role: Role): Route | null {
-  return role === 'admin' ? getAdminRoute(message) : getStaffRoute(message);
+/**
+ * Returns the screen that a message leads to among those of `role`, or null if there is none.
+ * `isClockShift` is whether the Clock screen would display the message's shift.
+ */
+export function getMessageRoute(
+  message: MessageSubject,
+  role: Role,
+  isClockShift: boolean,
+): Route | null {
+  return role === 'admin' ? getAdminRoute(message) : getStaffRoute(message, isClockShift);
 }
