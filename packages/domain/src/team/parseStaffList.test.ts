@@ -29,6 +29,8 @@ it.each(
       'Ana\u00A0Sousa,\u200Bana@example.com\nBo  Chen ,bo@example.com\u00A0',
     'email recipients on one line': '"Ana Sousa" <ana@example.com>; Bo Chen <bo@example.com>',
     'email recipients on separate lines': 'Ana Sousa <ana@example.com>,\nBo Chen <bo@example.com>',
+    'a fenced Markdown table':
+      '```md\n| Name | Email |\n|---|:--|\n| Ana Sousa | ana@example.com |\n| Bo Chen | bo@example.com |\n```',
     'a typed list': '1. Ana Sousa - ana@example.com\n• Bo Chen (bo@example.com)',
     'mixed delimiters': 'Ana Sousa\tana@example.com\nBo Chen, bo@example.com',
     'links and trailing punctuation': 'Ana Sousa,mailto:ana@example.com\nBo Chen,bo@example.com.',
@@ -45,6 +47,12 @@ it.each([
   const text = `${payrollHeader},Name,Email,${phoneHeader}\n0042,Ana Sousa,ana@example.com,'07700900123`;
 
   expect(parseStaffList(text)).toMatchObject([{ phone: '07700900123', payrollId: '0042' }]);
+});
+
+it('does not read a phone number or payroll ID as a missing name', () => {
+  const text = 'Email,Phone,Payroll ID\nana@example.com,07700 900123,AS 42';
+
+  expect(parseStaffList(text)).toMatchObject([{ name: '' }]);
 });
 
 it('keeps a delimiter inside a quoted name', () => {

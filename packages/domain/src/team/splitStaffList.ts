@@ -12,12 +12,22 @@ export interface TableRow {
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SEPARATOR_PATTERN = /[\s;,|]/;
+// Text from a chat or a document can contain code fences and table rules.
+const DECORATION_PATTERN = /^(```\w*|[-=_:]*)$/;
 
 function splitRows(text: string, delimiter: string): string[][] {
   const options = { delimiter, newline: '\n' } as const;
   const { data, errors } = Papa.parse<string[]>(text, options);
   // An unbalanced quote would merge all the following rows into one cell.
   return errors.length === 0 ? data : Papa.parse<string[]>(text.replaceAll('"', ''), options).data;
+}
+
+/** Papa keeps the quotes of a cell that starts with a space. */
+function cleanCell(cell: string): string {
+  return cell
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^"([^"]*)"$/, '$1');
 }
 
 function scoreCell(cell: string): number {
@@ -39,9 +49,9 @@ export function splitStaffList(text: string): TableRow[] {
   const rows: TableRow[] = [];
   let lineNumber = 1;
   for (const cells of table) {
-    rows.push({ lineNumber, cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()) });
+    rows.push({ lineNumber, cells: cells.map(cleanCell) });
     // A quoted cell can span several lines.
     lineNumber += cells.join('').split('\n').length;
   }
-  return rows.filter(({ cells }) => cells.some((cell) => cell !== ''));
+  return rows.filter(({ cells }) => !DECORATION_PATTERN.test(cells.join('')));
 }

@@ -57,15 +57,17 @@ function findCommonIndex(rows: string[][], isMatch: (cell: string, index: number
 }
 
 /** Takes the first column of names, and the next one too if most rows split the name. */
-function inferNameIndexes(rows: string[][], emailIndex: number): number[] {
-  const index = findCommonIndex(rows, (cell, index) => index !== emailIndex && isNameLike(cell));
+function inferNameIndexes(rows: string[][], usedIndexes: number[]): number[] {
+  const findNameIndex = (isMatch: (cell: string) => boolean) =>
+    findCommonIndex(rows, (cell, index) => !usedIndexes.includes(index) && isMatch(cell));
+  const index = findNameIndex(isNameLike);
   if (index === -1) {
-    return [emailIndex === 0 ? 1 : 0];
+    return [findNameIndex((cell) => LETTER_PATTERN.test(cell))];
   }
   const splitRows = rows.filter(
     (cells) => !cells[index]?.includes(' ') && isNameLike(cells[index + 1]),
   );
-  const isSplit = index + 1 !== emailIndex && splitRows.length >= rows.length / 2;
+  const isSplit = !usedIndexes.includes(index + 1) && splitRows.length >= rows.length / 2;
   return isSplit ? [index, index + 1] : [index];
 }
 
@@ -78,16 +80,18 @@ export function findStaffListColumns(headerCells: string[], rows: string[][]): S
   };
 
   const emailIndex = findHeader('email') ?? findCommonIndex(rows, hasAtSign);
+  const phoneIndex = findHeader('phone') ?? -1;
+  const payrollIdIndex = findHeader('payrollId') ?? findHeader('employeeId') ?? -1;
   const fullNameIndex = findHeader('fullName');
   const nameIndex = fullNameIndex ?? findHeader('firstName') ?? findHeader('name');
   const lastNameIndex = fullNameIndex === undefined ? findHeader('lastName') : undefined;
   return {
     nameIndexes:
       nameIndex === undefined
-        ? inferNameIndexes(rows, emailIndex)
+        ? inferNameIndexes(rows, [emailIndex, phoneIndex, payrollIdIndex])
         : [nameIndex, lastNameIndex ?? -1],
     emailIndex,
-    phoneIndex: findHeader('phone') ?? -1,
-    payrollIdIndex: findHeader('payrollId') ?? findHeader('employeeId') ?? -1,
+    phoneIndex,
+    payrollIdIndex,
   };
 }

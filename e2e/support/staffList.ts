@@ -1,0 +1,33 @@
+import { deburr, range } from 'es-toolkit';
+
+const FIRST_NAMES =
+  'Tom Ines Jon Lena Sami Wei Rosa Şule Ana Bo Grace Omar Maya Kofi Elif Noah Zara Ivan Niamh Luca'.split(
+    ' ',
+  );
+const LAST_NAMES =
+  'Reyes Duarte Park Novak Haddad Lin Bell Öztürk Sousa Chen Mensah Khan Patel Boateng Demir Clarke Ali Petrov Walsh Rossi Evans Okafor Silva Kowalski Murphy Singh Adams'.split(
+    ' ',
+  );
+
+/** Returns up to 540 people with distinct names and emails. */
+export function buildPeople(personCount) {
+  return range(personCount).map((index) => {
+    const name = `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`;
+    return {
+      name,
+      email: `${deburr(name).toLowerCase().replace(' ', '.')}@example.com`,
+      phone: `07700 ${900_100 + index}`,
+      payrollId: `P${1000 + index}`,
+    };
+  });
+}
+
+/** Returns `people` as cells copied from a spreadsheet. */
+export function formatStaffList(people) {
+  const lines = people.map((person) => Object.values(person).join('\t'));
+  return ['Name\tEmail\tPhone\tPayroll ID', ...lines].join('\n');
+}
+
+export function seedPeople(agency, personCount) {
+  return Promise.all(buildPeople(personCount).map((person) => agency.seedMember(person)));
+}
