@@ -1,5 +1,5 @@
 // Plain HTTP access to the emulators, for scripts, tests and the preview's panel.
-import { AUTH_URL, FUNCTIONS_URL } from './environment';
+import { AUTH_URL, FIRESTORE_URL, FUNCTIONS_URL, PROJECT_ID } from './environment';
 
 async function postJson<Body>(url: string, body: object, idToken?: string): Promise<Body> {
   const response = await fetch(url, {
@@ -35,4 +35,18 @@ export function fetchIdToken(email: string, password: string) {
     `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=demo`,
     { email, password, returnSecureToken: true },
   );
+}
+
+/** Deletes every Firestore document and Auth account. */
+export async function deleteEmulatorData(): Promise<void> {
+  const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
+  for (const url of [
+    `${FIRESTORE_URL}/${projectPath}/databases/(default)/documents`,
+    `${AUTH_URL}/${projectPath}/accounts`,
+  ]) {
+    const response = await fetch(url, { method: 'DELETE' });
+    if (!response.ok) {
+      throw new Error(`DELETE ${url} returned ${response.status}.`);
+    }
+  }
 }

@@ -28,6 +28,16 @@ export default {
 
   listDevPushes: onCall<{ token: string }>(({ data }) => pushSender.listPushes(data.token)),
 
+  /** The baseline of the clock-in benchmark: the clock read, one read and one write. */
+  runDevBareTransaction: onCall<{ documentId: string }>(async ({ data }) => {
+    const now = await timeProvider.getNow();
+    const reference = firestore.collection('devBaseline').doc(data.documentId);
+    await firestore.runTransaction(async (transaction) => {
+      await transaction.get(reference);
+      transaction.set(reference, { now });
+    });
+  }),
+
   listDevAgencies: onCall(() => firestore.collection('agencies').get().then(getDocuments)),
 
   listDevSites: onCall(() => firestore.collectionGroup('sites').get().then(getDocuments)),

@@ -3,12 +3,14 @@ import { parseArgs } from 'node:util';
 import { FUNCTIONS_URL } from '../environment';
 import { runBackend } from './runBackend';
 
-const { values } = parseArgs({
+// Positional arguments are passed to the script of --exec.
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
   options: { exec: { type: 'string' }, 'single-process': { type: 'boolean', default: false } },
 });
 
 void runBackend({
-  script: values.exec,
+  script: values.exec && [values.exec, ...positionals].join(' '),
   isSingleProcess: values['single-process'],
   onReady: () => console.log(`Backend ready at ${FUNCTIONS_URL}`),
 });

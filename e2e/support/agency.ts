@@ -8,14 +8,10 @@ import { deburr } from 'es-toolkit';
 import { createTestAgency } from '../../backend/src/testing/createTestAgency';
 import { createTestBackend } from '../../backend/src/testing/createTestBackend';
 import { fetchIdToken, postCallable } from '../../dev/emulatorApi';
-import { AUTH_URL, PROJECT_ID } from '../../dev/environment';
+import { PROJECT_ID } from '../../dev/environment';
 import { TEST_PASSWORD } from '../../dev/seed/testLogins';
 
 const backend = createTestBackend(PROJECT_ID);
-
-export async function deleteAllAccounts() {
-  await fetch(`${AUTH_URL}/emulator/v1/projects/${PROJECT_ID}/accounts`, { method: 'DELETE' });
-}
 
 /** Extends `createTestAgency` with Auth accounts, and sends every call over HTTP. */
 export async function seedAgency(agencyOverrides = {}, emailDomain = 'example.com') {

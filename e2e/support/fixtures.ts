@@ -1,9 +1,8 @@
 import { parseTestTime } from '@dutymark/domain/testing';
 import { test as baseTest, expect } from '@playwright/test';
 
-import { postCallable } from '../../dev/emulatorApi';
-import { FIRESTORE_URL, PROJECT_ID } from '../../dev/environment';
-import { deleteAllAccounts, seedAgency } from './agency';
+import { deleteEmulatorData, postCallable } from '../../dev/emulatorApi';
+import { seedAgency } from './agency';
 import { createPhone } from './phone';
 
 const START_TIME = '2027-01-12T08:50';
@@ -24,11 +23,8 @@ export const test = baseTest.extend({
         runJobs: () => postCallable('runDevJobs'),
         listDeliveries: () => postCallable('listDevDeliveries'),
       };
-      await fetch(
-        `${FIRESTORE_URL}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
-        { method: 'DELETE' },
-      );
-      await deleteAllAccounts();
+      // Deletion fails while a call from the previous test holds a lock.
+      await expect(deleteEmulatorData).toPass();
       await server.setTime(START_TIME);
       await use(server);
       await postCallable('setDevClock', { now: null });

@@ -9,8 +9,11 @@ export function getOutcome(call) {
 }
 
 /** Seeds an agency for one row of `CALLABLE_SCENARIOS`. */
-export async function prepareScenario({ name, callers, buildRequest }) {
-  const agencyFixture = await createTestAgency();
+export async function prepareScenario(
+  { name, callers, buildRequest },
+  createAgency = createTestAgency,
+) {
+  const agencyFixture = await createAgency();
   const fixture = {
     ...agencyFixture,
     admin: await agencyFixture.seedMember({ role: 'admin' }),
