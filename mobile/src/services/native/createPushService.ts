@@ -125,7 +125,11 @@ export function createPushService(storage: KeyValueStorage): PushService {
 
   async function replaceReminders(reminders: LocalReminder[]): Promise<void> {
     await triggerMutex.acquire();
-    await reconcileTriggers(reminders).finally(() => triggerMutex.release());
+    try {
+      await reconcileTriggers((await getPermission()) === 'granted' ? reminders : []);
+    } finally {
+      triggerMutex.release();
+    }
   }
 
   return {
@@ -158,8 +162,10 @@ export function createPushService(storage: KeyValueStorage): PushService {
     },
 
     async displayNotification(payload) {
-      await notifee.createChannel(CHANNEL);
-      await notifee.displayNotification(buildNotification(payload));
+      if ((await getPermission()) === 'granted') {
+        await notifee.createChannel(CHANNEL);
+        await notifee.displayNotification(buildNotification(payload));
+      }
     },
 
     async clearNotifications() {
