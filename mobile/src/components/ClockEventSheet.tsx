@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCurrentAgency } from '../data/currentAgency';
-import { Banner, Card, Row, SectionHeading, Sheet, Text } from '../ui';
+import { Banner, Card, Column, Row, SectionHeading, Sheet, Text } from '../ui';
 import { formatEventRecord } from './clockEventRecord';
 import { getEventStyle } from './clockEventText';
 
@@ -38,9 +38,11 @@ function RecordSection({
             <Text variant="caption" tone="muted" style={styles.label}>
               {label}
             </Text>
-            <Text variant="label" align="right" isTabular selectable style={styles.value}>
-              {value}
-            </Text>
+            <Column isFlexible>
+              <Text variant="label" align="right" isTabular selectable>
+                {value}
+              </Text>
+            </Column>
           </Row>
         ))}
       </Card>
@@ -79,4 +81,4 @@ export function ClockEventSheet({
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '60%' }, value: { flex: 1 } });
+const styles = StyleSheet.create({ label: { minWidth: '28%', maxWidth: '60%' } });

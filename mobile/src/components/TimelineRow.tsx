@@ -20,7 +20,7 @@ export function TimelineRow({ leading, title, time, description, onPress }: Time
       <Column isFlexible>
         <Row gap="sm" align="baseline" justify="space-between">
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" tone="muted" isTabular style={styles.time}>
+          <Text variant="caption" tone="muted" align="right" isTabular style={styles.time}>
             {time}
           </Text>
         </Row>
@@ -35,5 +35,5 @@ export function TimelineRow({ leading, title, time, description, onPress }: Time
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  time: { flexShrink: 0 },
+  time: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -22,6 +22,7 @@ import { useCurrentAgency } from '../../data/currentAgency';
 import { Badge, Button, ListRow, Text, type BadgeProps } from '../../ui';
 import { ElapsedTime } from './ElapsedTime';
 import { getShiftGroupKey, type ShiftGroupKey } from './shiftGroups';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 interface DashboardRowProps {
   shift: Shift;
@@ -79,6 +80,7 @@ function renderWorkedTime({ clockInAt, clockOutAt }: Shift): ReactNode {
 export function DashboardRow({ shift, now, onAssign }: DashboardRowProps) {
   const navigation = useNavigation();
   const { timeFormat } = useCurrentAgency();
+  const isCompact = useIsCompactWidth();
   const groupKey = getShiftGroupKey(shift, now);
   const badges = listBadges(shift, groupKey, now);
 
@@ -99,17 +101,18 @@ export function DashboardRow({ shift, now, onAssign }: DashboardRowProps) {
     );
   }
 
+  const actions = renderActions();
   return (
     <>
       <ListRow
         title={shift.staffName ?? 'Nobody assigned'}
         subtitle={subtitle}
-        leading={<AssigneeAvatar shift={shift} />}
+        leading={isCompact && actions ? null : <AssigneeAvatar shift={shift} />}
         trailing={renderWorkedTime(shift)}
-        actions={renderActions()}
+        actions={actions}
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
       >
-        <FlagBadges flags={shift.flags}>
+        <FlagBadges flags={shift.flags.filter((flag) => flag !== groupKey)}>
           {badges.length > 0 && badges.map((badge) => <Badge key={badge.label} {...badge} />)}
         </FlagBadges>
       </ListRow>

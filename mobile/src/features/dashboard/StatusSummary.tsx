@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
 import { Card, Row, Text, Touchable, useTheme } from '../../ui';
 import type { ShiftGroup } from './shiftGroups';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 const STATUSES: ShiftStatus[] = ['late', 'clocked_in', 'scheduled', 'completed', 'missed'];
 
@@ -17,6 +18,7 @@ interface StatusSummaryProps {
 
 export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummaryProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactWidth();
   const entries = STATUSES.map((status) => ({
     status,
     label: SHIFT_STATUS_STYLES[status].label,
@@ -25,9 +27,10 @@ export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummar
     isSelected: status === selectedStatus,
   }));
   const segments = entries.filter(({ shiftCount }) => shiftCount > 0);
+  const hasSmallDigits = isCompact || entries.some(({ shiftCount }) => shiftCount >= 100);
 
   return (
-    <Card gap="sm" style={styles.card}>
+    <Card gap="sm" style={[styles.card, isCompact && styles.compactCard]}>
       <Row canWrap justify="space-between" style={styles.counts}>
         {entries.map(({ status, label, toneColors, shiftCount, isSelected }) => (
           <Touchable
@@ -38,12 +41,15 @@ export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummar
             style={[styles.count, isSelected && { backgroundColor: toneColors.tint }]}
           >
             <Row gap="xs">
-              <Text variant="title" isTabular>
+              <Text variant={hasSmallDigits ? 'heading' : 'title'} isTabular>
                 {shiftCount}
               </Text>
               <View style={[styles.dot, { backgroundColor: toneColors.graphic }]} />
             </Row>
-            <Text variant="caption" color={isSelected ? toneColors.text : colors.mutedText}>
+            <Text
+              variant={isCompact ? 'tab' : 'caption'}
+              color={isSelected ? toneColors.text : colors.mutedText}
+            >
               {label}
             </Text>
           </Touchable>
@@ -66,8 +72,15 @@ export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummar
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md },
+  compactCard: { paddingHorizontal: spacing.md },
   counts: { marginHorizontal: -spacing.xs },
-  count: { minWidth: sizes.touchTarget, padding: spacing.xs, borderRadius: radii.small },
+  count: {
+    minWidth: sizes.touchTarget,
+    paddingLeft: spacing.xs,
+    paddingRight: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.small,
+  },
   dot: { width: 7, height: 7, borderRadius: radii.pill },
   bar: { gap: 3 },
   segment: { flexGrow: 1, width: 10, height: 10, borderRadius: radii.pill },

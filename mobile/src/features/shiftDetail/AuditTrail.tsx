@@ -1,9 +1,7 @@
 import {
   formatCoordinates,
-  formatLocalDate,
-  formatTime,
+  formatTimeOnShift,
   formatTimeWithSeconds,
-  getLocalDate,
   type ClockEvent,
   type Shift,
   type ShiftNote,
@@ -59,14 +57,12 @@ export function AuditTrail({ shift, events, notes, isLive }: AuditTrailProps) {
   }
 
   function renderEntry(entry: TrailEntry) {
-    const date = getLocalDate(entry.time, timeFormat.timezone);
-    const datePrefix = date === shift.workDate ? '' : `${formatLocalDate(date)}, `;
     return 'note' in entry ? (
       <TimelineRow
         key={entry.note.id}
         leading={<IconTile icon={NotebookPen} tone="neutral" />}
         title="Note"
-        time={datePrefix + formatTime(entry.time, timeFormat)}
+        time={formatTimeOnShift(entry.time, shift, timeFormat)}
         description={entry.note.text}
       />
     ) : (
@@ -74,7 +70,7 @@ export function AuditTrail({ shift, events, notes, isLive }: AuditTrailProps) {
         key={entry.event.id}
         leading={<ClockEventIcon event={entry.event} />}
         title={getEventStyle(entry.event).label}
-        time={datePrefix + formatTimeWithSeconds(entry.time, timeFormat)}
+        time={formatTimeOnShift(entry.time, shift, timeFormat, formatTimeWithSeconds)}
         description={describeEvent(entry.event)}
         onPress={() => eventSheet.openSheet(entry.event)}
       />

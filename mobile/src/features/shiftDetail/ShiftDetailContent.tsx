@@ -45,7 +45,7 @@ export function ShiftDetailContent({ shift }: { shift: Shift }) {
       <AttendanceReportList shift={shift} />
       {renderAuditTrail()}
       <ShiftHoursSection shift={shift} />
-      {site && <ShiftInformation shift={shift} site={site} />}
+      <ShiftInformation shift={shift} site={site} />
       <TimezoneNote />
     </>
   );

@@ -1,4 +1,4 @@
-import { getShiftStatus, type Shift } from '@dutymark/domain';
+import { getShiftStatus, isAssigned, isShiftLocked, type Shift } from '@dutymark/domain';
 import { radii } from '@dutymark/theme';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -21,6 +21,7 @@ import {
   ScrollContent,
   Skeleton,
 } from '../../ui';
+import { AssignShiftButton } from './AssignShiftButton';
 import { ShiftDetailContent } from './ShiftDetailContent';
 import { MAP_HEIGHT } from './ShiftMapCard';
 import { useShiftWithFallback } from './useShiftWithFallback';
@@ -48,7 +49,11 @@ function renderFooter(shift: Shift, isAdmin: boolean, now: number) {
   if (status === 'completed' || status === 'missed') {
     return <ShiftHoursActions shift={shift} />;
   }
-  return isAdmin || status === 'cancelled' ? null : <WorkerShiftActions shift={shift} />;
+  if (!isAdmin) {
+    return status !== 'cancelled' && <WorkerShiftActions shift={shift} />;
+  }
+  const needsAssignee = !isAssigned(shift) || shift.hasAbsenceReport;
+  return needsAssignee && !isShiftLocked(shift, now) && <AssignShiftButton shift={shift} />;
 }
 
 export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetail'>) {

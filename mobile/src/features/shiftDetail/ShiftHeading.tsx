@@ -21,9 +21,12 @@ export function ShiftHeading({ shift }: { shift: Shift }) {
         <AssigneeAvatar shift={shift} />
         <Column isFlexible>
           <Text variant="bodyStrong">{shift.staffName ?? 'Nobody assigned'}</Text>
-          <Text variant="caption" tone="muted">
-            {formatLocalDate(shift.workDate)} · {formatTimeRange(shift, timeFormat)}
-          </Text>
+          <Row canWrap>
+            <Text variant="caption" tone="muted">{`${formatLocalDate(shift.workDate)} · `}</Text>
+            <Text variant="caption" tone="muted">
+              {formatTimeRange(shift, timeFormat)}
+            </Text>
+          </Row>
         </Column>
         {isAssigned(shift) || status === 'cancelled' ? (
           <ShiftStatusBadge status={status} />

@@ -14,7 +14,8 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { IconTile, ListRow, RowGroup, SectionHeading, Text } from '../../ui';
 
-export function ShiftInformation({ shift, site }: { shift: Shift; site: Site }) {
+/** `site` is undefined until the sites have loaded. */
+export function ShiftInformation({ shift, site }: { shift: Shift; site: Site | undefined }) {
   const navigation = useNavigation();
   return (
     <>
@@ -33,8 +34,8 @@ export function ShiftInformation({ shift, site }: { shift: Shift; site: Site }) 
           />
         )}
         <ListRow
-          title={site.address}
-          subtitle={`${formatCoordinates(site)} · ${formatDistance(site.radiusM)} radius`}
+          title={site?.address ?? shift.siteName}
+          subtitle={site && `${formatCoordinates(site)} · ${formatDistance(site.radiusM)} radius`}
           leading={<IconTile icon={MapPin} />}
         />
         {hasAttendance(shift) && (
