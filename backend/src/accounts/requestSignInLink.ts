@@ -1,6 +1,7 @@
 import { buildLinkUrl, MINUTE_MS, SIGN_IN_LINK_DURATION_MIN } from '@dutymark/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { SIGN_IN_INSTRUCTIONS } from '../links/pageContent';
 import { attemptDelivery } from '../platform/attemptDelivery';
 import { getRootCollections } from '../platform/collections';
 import type { Email } from '../platform/dependencies';
@@ -15,9 +16,7 @@ function renderSignInEmail(to: string, url: string, isPasswordReset: boolean): E
     to,
     subject: isPasswordReset ? 'Reset your Dutymark password' : 'Your Dutymark sign-in link',
     heading: isPasswordReset ? 'Reset your password' : 'Sign in to Dutymark',
-    paragraphs: [
-      `Open this link on the phone where you use Dutymark. It works once, for ${SIGN_IN_LINK_DURATION_MIN} minutes.`,
-    ],
+    paragraphs: [SIGN_IN_INSTRUCTIONS],
     action: { label: isPasswordReset ? 'Choose a new password' : 'Sign in', url },
     footer: 'Don’t forward this email. If you didn’t ask for it, you can ignore it.',
   });

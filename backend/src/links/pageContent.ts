@@ -8,6 +8,8 @@ export interface PageContent {
   link?: AppLink;
 }
 
+export const SIGN_IN_INSTRUCTIONS = `Open this link on the phone where you use Dutymark. It works once, for ${SIGN_IN_LINK_DURATION_MIN} minutes.`;
+
 export function buildInvitePage(link: AppLink, agencyName: string): PageContent {
   return {
     heading: `Join ${agencyName}`,
@@ -19,9 +21,7 @@ export function buildInvitePage(link: AppLink, agencyName: string): PageContent 
 export function buildSignInPage(link: AppLink): PageContent {
   return {
     heading: 'Sign in to Dutymark',
-    paragraphs: [
-      `Open this link on the phone where you use Dutymark. It works once, for ${SIGN_IN_LINK_DURATION_MIN} minutes.`,
-    ],
+    paragraphs: [SIGN_IN_INSTRUCTIONS],
     link,
   };
 }

@@ -9,6 +9,7 @@ import { FormError, FormInput, useSchemaForm } from '../../components/form';
 import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '../../components/passwordFields';
 import { useOwnMemberships } from '../../data/agencies';
 import { useAccountEmail } from '../../data/authentication';
+import { getErrorDetails } from '../../data/errors';
 import { useServices } from '../../services/ServicesContext';
 import { requestConfirmation } from '../../store/overlays';
 import { useSessionStore } from '../../store/session';
@@ -42,7 +43,7 @@ const CONSEQUENCES: NoticeItem[] = [
 const OWNER_CONSEQUENCE: NoticeItem = {
   icon: Building2,
   tone: 'danger',
-  title: 'An agency you own is closed',
+  title: 'Any agency you own is closed',
   text: 'Export its timesheets first. If it has other members, transfer ownership instead.',
 };
 
@@ -54,7 +55,7 @@ export function DeleteAccountScreen() {
   const { form, submitForm, isSubmitting } = useSchemaForm({
     schema: deletionSchema,
     defaultValues: { password: '' },
-    async onSubmit({ password }) {
+    async onSubmit({ password }): Promise<void> {
       const isConfirmed = await requestConfirmation({
         title: 'Delete your account?',
         message:
@@ -63,11 +64,19 @@ export function DeleteAccountScreen() {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await deleteAccount(services, userId, password);
+        await deleteAccount(services, userId, password).catch(handleDeletionError);
       }
     },
     fieldsByReason: { wrong_password: 'password' },
   });
+
+  // The default text of `member_clocked_in` addresses an admin.
+  function handleDeletionError(error: unknown): void {
+    if (getErrorDetails(error).reason !== 'member_clocked_in') {
+      throw error;
+    }
+    form.setError('root', { message: 'You’re still clocked in. Clock out first.' });
+  }
 
   return (
     <Screen

@@ -35,7 +35,7 @@ export function NoMembershipScreen({ navigation }: ScreenProps<'NoMembership'>) 
           <EmptyState
             icon={MailQuestionMark}
             title="Ask your agency for an invite."
-            message="You’re signed in, but you aren’t on any agency’s team. If you were before, an admin can reactivate you."
+            message="You aren’t on any agency’s team. If you were before, an admin can reactivate you."
             action={{
               label: 'I have an invite link',
               icon: Link,

@@ -11,7 +11,7 @@ async function signOutIfRevoked(auth: Auth, minAuthTime: number): Promise<boolea
   const isRevoked = idToken !== undefined && Date.parse(idToken.authTime) < minAuthTime;
   if (isRevoked) {
     await signOut(auth);
-    showToast('You were signed out because a sign-in link was used on another phone.', 'error');
+    showToast('A sign-in link was used for your account. Sign in again to carry on.', 'error');
   }
   return isRevoked;
 }

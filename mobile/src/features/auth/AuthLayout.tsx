@@ -2,7 +2,7 @@ import { radii, spacing, type Tone } from '@dutymark/theme';
 import type { LucideIcon } from 'lucide-react-native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, IconTile, Screen, ScrollContent, Text, useTheme } from '../../ui';
 
@@ -15,6 +15,8 @@ interface AuthLayoutProps {
   message: string;
   children: ReactNode;
 }
+
+const MIN_REGULAR_WIDTH = 360;
 
 function Logo() {
   const { colors } = useTheme();
@@ -32,17 +34,18 @@ function Logo() {
 
 /** The frame of the sign-in and link screens. */
 export function AuthLayout({ header, icon, tone, title, message, children }: AuthLayoutProps) {
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <Screen header={header}>
       <ScrollContent>
-        <Column gap="xl" style={[styles.content, !header && styles.contentWithoutHeader]}>
+        <Column gap="xl" style={[styles.content, !header && !isCompact && styles.inset]}>
           <Column gap="lg">
             {icon ? <IconTile icon={icon} tone={tone} isLarge /> : <Logo />}
             <Column gap="xs">
-              <Text role="heading" variant="display">
+              <Text role="heading" variant={isCompact ? 'title' : 'display'}>
                 {title}
               </Text>
-              <Text variant="lead" tone="muted">
+              <Text variant={isCompact ? 'body' : 'lead'} tone="muted">
                 {message}
               </Text>
             </Column>
@@ -58,7 +61,7 @@ export function AuthLayout({ header, icon, tone, title, message, children }: Aut
 
 const styles = StyleSheet.create({
   logo: { width: 64, height: 64, borderRadius: radii.card },
-  content: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.md },
-  contentWithoutHeader: { paddingTop: spacing.xxl },
+  content: { flexGrow: 1, paddingTop: spacing.md },
+  inset: { paddingHorizontal: spacing.sm, paddingTop: spacing.xxl },
   body: { flexGrow: 1 },
 });

@@ -44,7 +44,10 @@ export function RegisterAgencyScreen({ navigation }: ScreenProps<'RegisterAgency
       }
       await registerAgency(firebase, registration);
       showToast(`${registration.agencyName} is ready`);
-      navigation.goBack();
+      // Switching to the new agency can have unmounted this stack already.
+      if (navigation.canGoBack()) {
+        navigation.goBack();
+      }
     },
     fieldsByReason: { email_in_use: 'email' },
   });
