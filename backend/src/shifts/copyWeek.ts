@@ -10,7 +10,7 @@ import {
   type WeekCopyInput,
   type WeekCopyPlan,
 } from '@dutymark/domain';
-import { chunk, compact, groupBy, partition, uniq } from 'es-toolkit';
+import { chunk, compact, groupBy, partition, sortBy, uniq } from 'es-toolkit';
 
 import { getDocuments, readDocuments } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
@@ -19,8 +19,8 @@ import { runTransaction } from '../platform/transactions';
 import { buildOverlapQuery } from './shiftQueries';
 import { writeScheduleChanges } from './writeScheduleChanges';
 
-/** Firestore's limit on the values of an `in` filter. */
-const WORKERS_PER_BATCH = 30;
+/** About 500 shifts, which is well below Firestore's 10 MiB limit on a commit. */
+const WORKERS_PER_BATCH = 100;
 
 async function readCopyInput(
   scope: AgencyScope,
@@ -55,9 +55,10 @@ async function readCopyInput(
   };
 }
 
-/** Keeps a worker's copies in one batch, so the worker receives one message. */
+/** Splits by consecutive ranges of `staffUserId`, so each worker receives one message. */
 function splitIntoBatches(copies: ShiftCopy[]): ShiftCopy[][] {
-  const groups = Object.values(groupBy(copies, ({ source }) => source.staffUserId ?? source.id));
+  const getGroupKey = ({ source }: ShiftCopy) => source.staffUserId ?? source.id;
+  const groups = Object.values(groupBy(sortBy(copies, [getGroupKey]), getGroupKey));
   return chunk(groups, WORKERS_PER_BATCH).map((batch) => batch.flat());
 }
 
@@ -69,20 +70,20 @@ function commitBatch(
 ): Promise<WeekCopyPlan> {
   const { memberships, shifts, sites } = scope.collections;
   const copies = batch.map(({ copy }) => copy);
-  const userIds = uniq(compact(batch.map(({ source }) => source.staffUserId)));
+  const userIds = uniq(compact(batch.map(({ source }) => source.staffUserId))).sort();
   const copyReferences = copies.map(({ id }) => shifts.doc(id));
   const memberReferences = userIds.map((userId) => memberships.doc(userId));
   const siteReferences = uniq(copies.map(({ siteId }) => siteId)).map((id) => sites.doc(id));
-  const overlapQuery = buildOverlapQuery(scope, getEnclosingInterval(copies));
+  const overlapQuery = buildOverlapQuery(scope, getEnclosingInterval(copies))
+    .where('staffUserId', '>=', userIds[0] ?? '')
+    .where('staffUserId', '<=', userIds.at(-1) ?? '');
 
   return runTransaction(scope, async (transaction, queueMessage) => {
     const [storedCopies, storedMembers, storedSites, existingShifts] = await Promise.all([
       readDocuments(transaction, copyReferences),
       readDocuments(transaction, memberReferences),
       readDocuments(transaction, siteReferences),
-      userIds.length === 0
-        ? []
-        : transaction.get(overlapQuery.where('staffUserId', 'in', userIds)).then(getDocuments),
+      transaction.get(overlapQuery).then(getDocuments),
     ]);
     const storedIds = new Set(compact(storedCopies).map(({ id }) => id));
     const [duplicates, newCopies] = partition(batch, ({ copy }) => storedIds.has(copy.id));

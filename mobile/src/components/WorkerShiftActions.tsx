@@ -1,7 +1,6 @@
 import { isShiftClaimable, isShiftLocked, isShiftPending, type Shift } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import Navigation from 'lucide-react-native/icons/navigation';
 
 import { useCurrentAgency } from '../data/currentAgency';
 import { useNow } from '../data/serverTime';
@@ -31,7 +30,6 @@ export function WorkerShiftActions({ shift }: { shift: Shift }) {
         {directions && (
           <Button
             label="Directions"
-            icon={Navigation}
             variant="secondary"
             isFlexible
             onPress={directions.openDirections}

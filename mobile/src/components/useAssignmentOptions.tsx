@@ -8,7 +8,6 @@ import {
   type StaffAvailability,
   type TimeFormat,
 } from '@dutymark/domain';
-import { compact } from 'es-toolkit';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useMemo } from 'react';
@@ -44,15 +43,17 @@ function describeAvailability(
   { member, weekMin, overlappingShift }: StaffAvailability,
   timeFormat: TimeFormat,
 ): Pick<AssignmentOption, 'availability' | 'description' | 'trailing'> {
-  const description = compact([
-    overlappingShift &&
-      `At ${overlappingShift.siteName} ${formatTimeRange(overlappingShift, timeFormat)}`,
-    `${formatDuration(weekMin)} that week`,
-    member.status === 'invited' && 'invite pending',
-  ]).join(' · ');
-  return overlappingShift
-    ? { availability: 'busy', description, trailing: <Badge label="Busy" tone="neutral" /> }
-    : { availability: 'free', description, trailing: <Badge label="Free" tone="success" /> };
+  const inviteText = member.status === 'invited' ? ' · invite pending' : '';
+  const description = `${formatDuration(weekMin)} that week${inviteText}`;
+  if (overlappingShift === undefined) {
+    return { availability: 'free', description, trailing: <Badge label="Free" tone="success" /> };
+  }
+  const times = formatTimeRange(overlappingShift, timeFormat);
+  return {
+    availability: 'busy',
+    description: `${description}\nBooked ${times}, ${overlappingShift.siteName}`,
+    trailing: <Badge label="Busy" tone="neutral" />,
+  };
 }
 
 /** The staff picker's options for `candidate`. It listens to the week's shifts while `isEnabled`. */

@@ -2,8 +2,6 @@ import {
   findOverlappingShift,
   formatLocalDate,
   formatShiftSummary,
-  formatTime,
-  formatTimeRange,
   getLocalDate,
   getMonthRange,
   getShiftStatus,
@@ -20,6 +18,7 @@ import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { Badge, Column, ListRow, type BadgeProps } from '../../ui';
 import { isRecentlyChanged } from './myShiftSections';
+import { formatEndDay, formatShiftTimes } from './myShiftsText';
 
 interface MyShiftRowProps {
   /** An offered shift or one of `ownShifts`. */
@@ -39,18 +38,13 @@ function getStateBadge(shift: Shift, now: number): BadgeProps | null {
   return isRecentlyChanged(shift, now) ? { label: 'Changed', tone: 'info' } : null;
 }
 
-function getOvernightBadge({ workDate, endAt }: Shift, timezone: string): BadgeProps | null {
-  const endDate = getLocalDate(endAt, timezone);
-  return endDate === workDate
-    ? null
-    : { label: `Ends ${formatLocalDate(endDate, 'weekday')}`, tone: 'neutral', icon: Moon };
-}
-
 export function MyShiftRow({ shift, ownShifts, now }: MyShiftRowProps) {
   const navigation = useNavigation();
   const { timeFormat } = useCurrentAgency();
   const { timezone } = timeFormat;
+  const endDayText = formatEndDay(shift, timezone);
   const rowProps = {
+    title: formatShiftTimes(shift, timeFormat),
     leading: <DateBlock date={shift.workDate} />,
     onPress: () => navigation.navigate('ShiftDetail', { shiftId: shift.id }),
   };
@@ -62,10 +56,11 @@ export function MyShiftRow({ shift, ownShifts, now }: MyShiftRowProps) {
     return (
       <ListRow
         {...rowProps}
-        title={formatTimeRange(shift, timeFormat)}
-        subtitle={
-          isLaterMonth ? `${shift.siteName} · ${formatLocalDate(shift.workDate)}` : shift.siteName
-        }
+        subtitle={compact([
+          shift.siteName,
+          isLaterMonth && formatLocalDate(shift.workDate),
+          endDayText,
+        ]).join(' · ')}
         trailing={hasOverlap && <Badge label="You’re working" tone="neutral" />}
         actions={
           !hasOverlap && (
@@ -84,11 +79,13 @@ export function MyShiftRow({ shift, ownShifts, now }: MyShiftRowProps) {
     );
   }
 
-  const badges = compact([getStateBadge(shift, now), getOvernightBadge(shift, timezone)]);
+  const badges = compact<BadgeProps | null>([
+    getStateBadge(shift, now),
+    endDayText === null ? null : { label: endDayText, tone: 'neutral', icon: Moon },
+  ]);
   return (
     <ListRow
       {...rowProps}
-      title={`${formatTime(shift.startAt, timeFormat)} – ${formatTime(shift.endAt, timeFormat)}`}
       subtitle={shift.siteName}
       trailing={
         badges.length === 0 ? undefined : (

@@ -1,4 +1,4 @@
-import { formatShiftSummary, formatTimeRange, type Shift } from '@dutymark/domain';
+import { formatShiftSummary, type Shift } from '@dutymark/domain';
 import { brandColors, radii, sizes, spacing } from '@dutymark/theme';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,7 +12,7 @@ import { useCurrentAgency } from '../../data/currentAgency';
 import { useNowSelector } from '../../data/serverTime';
 import { Badge, Button, Row, Text, Touchable } from '../../ui';
 import { isRecentlyChanged } from './myShiftSections';
-import { formatShiftTiming } from './myShiftsText';
+import { formatEndDay, formatShiftTimes, formatShiftTiming } from './myShiftsText';
 
 const { gradientStart, gradientEnd, onGradient, onGradientMuted, onGradientTint } = brandColors;
 
@@ -66,18 +66,25 @@ export function NextShiftCard({ shift }: { shift: Shift }) {
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
         style={styles.summary}
       >
-        <Text variant="display" color={onGradient}>
-          {formatTimeRange(shift, timeFormat)}
-        </Text>
+        <Row align="baseline" canWrap style={styles.times}>
+          <Text variant={timeFormat.is24Hour ? 'display' : 'title'} color={onGradient}>
+            {formatShiftTimes(shift, timeFormat)}
+          </Text>
+          <Text variant="label" color={onGradientMuted}>
+            {formatEndDay(shift, timeFormat.timezone)}
+          </Text>
+        </Row>
         <Row gap="xs">
           <Text variant="subheading" color={onGradient} numberOfLines={2}>
             {shift.siteName}
           </Text>
-          <ChevronRight size={18} color={onGradientMuted} />
+          <View>
+            <ChevronRight size={18} color={onGradientMuted} />
+          </View>
         </Row>
       </Touchable>
       <Row gap="md" justify="space-between" style={styles.address}>
-        <Text color={onGradientMuted} numberOfLines={2}>
+        <Text color={onGradientMuted} numberOfLines={2} style={styles.addressText}>
           {directions?.address}
         </Text>
         {directions && (
@@ -118,6 +125,8 @@ const styles = StyleSheet.create({
     backgroundColor: onGradientTint,
   },
   summary: { gap: spacing.sm, marginTop: spacing.sm },
+  times: { columnGap: spacing.sm },
   address: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: spacing.xs },
+  addressText: { marginVertical: 10 },
   directions: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: sizes.touchTarget },
 });

@@ -3,11 +3,13 @@ import {
   formatDuration,
   formatElapsedTime,
   formatLocalDate,
+  formatTime,
   getLocalDate,
   getLocalTime,
   HOUR_MS,
   MINUTE_MS,
   type Shift,
+  type TimeFormat,
 } from '@dutymark/domain';
 
 const COUNTDOWN_WINDOW_MS = 3 * HOUR_MS;
@@ -19,6 +21,17 @@ export function formatGreeting(name: string, timezone: string, now: number): str
     return `Good morning, ${firstName}`;
   }
   return `Good ${time < '18:00' ? 'afternoon' : 'evening'}, ${firstName}`;
+}
+
+/** Gives "22:00 – 06:00"; `formatEndDay` gives the end's weekday separately. */
+export function formatShiftTimes({ startAt, endAt }: Shift, timeFormat: TimeFormat): string {
+  return `${formatTime(startAt, timeFormat)} – ${formatTime(endAt, timeFormat)}`;
+}
+
+/** Gives "Ends Sat", or null if the shift ends on its `workDate`. */
+export function formatEndDay({ workDate, endAt }: Shift, timezone: string): string | null {
+  const endDate = getLocalDate(endAt, timezone);
+  return endDate === workDate ? null : `Ends ${formatLocalDate(endDate, 'weekday')}`;
 }
 
 function formatMinutes(durationMin: number): string {

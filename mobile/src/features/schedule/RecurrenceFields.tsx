@@ -70,6 +70,14 @@ export function RecurrenceFields({
   const { timezone } = useCurrentAgency().agency;
   const weekdays = values.weekdays ?? [getIsoWeekday(values.date)];
 
+  function selectWeekCount(weekCount: number | null): void {
+    onChange('weekCount', weekCount);
+    // A hidden field must not hold an invalid value.
+    if (weekCount === null) {
+      onChange('weekdays', null);
+    }
+  }
+
   function toggleWeekday(weekday: number): void {
     haptics.playEffect('selection');
     onChange('weekdays', xor(weekdays, [weekday]));
@@ -81,7 +89,7 @@ export function RecurrenceFields({
         label="Repeat"
         options={WEEK_COUNT_OPTIONS}
         value={values.weekCount}
-        onChange={(weekCount) => onChange('weekCount', weekCount)}
+        onChange={selectWeekCount}
       />
       {values.weekCount !== null && (
         <Field

@@ -43,7 +43,8 @@ function ShiftFormLoader({
   });
   const { sites = [], members = [], shift } = result.data ?? {};
   const activeSites = sites.filter(({ archived }) => !archived);
-  const title = params.shiftId ? 'Edit shift' : 'New shift';
+  const creationTitle = params.duplicateShiftId ? 'Duplicate shift' : 'New shift';
+  const title = params.shiftId ? 'Edit shift' : creationTitle;
 
   if (activeSites.length === 0) {
     return (

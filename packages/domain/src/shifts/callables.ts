@@ -33,9 +33,8 @@ export const weekdaysSchema = z
   .min(1, 'Choose at least one day.')
   .max(7);
 
-const weekStartSchema = localDateSchema.refine(
-  (date) => getIsoWeekday(date) === 1,
-  'Choose a Monday.',
+const weekStartSchema = localDateSchema.pipe(
+  z.string().refine((date) => getIsoWeekday(date) === 1, 'Choose a Monday.'),
 );
 const unpaidBreakSchema = z.int().min(0).nullish();
 const assignmentFields = { staffUserId: idSchema.nullable(), isOffered: z.boolean().nullish() };

@@ -1,0 +1,25 @@
+import { createTestAgency } from '../testing/createTestAgency';
+
+let fixture;
+let shift;
+beforeEach(async () => {
+  fixture = await createTestAgency();
+  shift = await fixture.seedShift({ hasAbsenceReport: true });
+});
+
+function withdrawAbsence(member = fixture.worker) {
+  return fixture.callAs(member, 'withdrawAbsence', { shiftId: shift.id });
+}
+
+it('clears hasAbsenceReport and alerts the admins once for concurrent repeats', async () => {
+  await Promise.all([withdrawAbsence(), withdrawAbsence()]);
+
+  expect(await fixture.readDocument('shifts', shift.id)).toMatchObject({ hasAbsenceReport: false });
+  expect(await fixture.readCollection('messages')).toMatchObject([
+    { toUserId: fixture.owner.userId, title: 'Amara Obi can make it after all' },
+  ]);
+});
+
+it('refuses a worker who is not the assignee', async () => {
+  await expect(withdrawAbsence(await fixture.seedMember())).toBeRefused('permission_denied');
+});
