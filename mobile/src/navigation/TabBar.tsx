@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
 import { CountBadge, Text, Touchable, useTheme } from '../ui';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 export function createTabOptions(title: string, Icon: LucideIcon): BottomTabNavigationOptions {
   return {
@@ -71,25 +72,29 @@ export function TabBar({
       onPress={() => selectTab(route.name)}
     />
   ));
+  const bottom = Math.max(insets.bottom, spacing.md);
   const centerIndex = Math.floor(tabs.length / 2);
 
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        {
-          bottom: Math.max(insets.bottom, spacing.md),
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          boxShadow: colors.shadows.floating,
-        },
-      ]}
-    >
-      {tabs.slice(0, centerIndex)}
-      {centerButton}
-      {tabs.slice(centerIndex)}
-    </View>
+    <>
+      <TabBarBackdrop height={bottom + sizes.tabBar} />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          {
+            bottom,
+            backgroundColor: colors.surface,
+            borderColor: colors.border,
+            boxShadow: colors.shadows.floating,
+          },
+        ]}
+      >
+        {tabs.slice(0, centerIndex)}
+        {centerButton}
+        {tabs.slice(centerIndex)}
+      </View>
+    </>
   );
 }
 

@@ -35,7 +35,6 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 64,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.sm,
   },
 });

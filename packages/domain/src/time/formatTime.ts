@@ -19,6 +19,8 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
+const integerFormat = new Intl.NumberFormat('en-GB');
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -75,10 +77,11 @@ export function formatDuration(durationMin: number): string {
   const sign = durationMin < 0 ? '−' : '';
   const hours = Math.floor(Math.abs(durationMin) / 60);
   const minutes = Math.abs(durationMin) % 60;
+  const hoursText = `${sign}${integerFormat.format(hours)}h`;
   if (minutes === 0) {
-    return `${sign}${hours}h`;
+    return hoursText;
   }
-  return hours === 0 ? `${sign}${minutes}m` : `${sign}${hours}h ${padTwoDigits(minutes)}m`;
+  return hours === 0 ? `${sign}${minutes}m` : `${hoursText} ${padTwoDigits(minutes)}m`;
 }
 
 /** Gives "16:04" or "2:14:31". A negative `elapsedMs` gives "00:00". */
@@ -92,5 +95,5 @@ export function formatElapsedTime(elapsedMs: number): string {
 
 /** Gives "1 shift" or "1,200 shifts". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${integerFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
