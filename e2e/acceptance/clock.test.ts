@@ -87,7 +87,7 @@ test('watches location only while a clock-in is imminent', async ({
   await server.setTime('2027-01-12T08:00');
   const phone = await openPhone(agency.worker);
   await phone.pressButton('Open clock');
-  await expect(phone.getText('Clock-in opens at 08:45')).toBeVisible();
+  await expect(phone.getText('Clock-in opens in 45m, at 08:45.')).toBeVisible();
   await expectWatchCount(phone, 0);
 
   const steps = [

@@ -55,7 +55,7 @@ test('no open window', async ({ agency, openPhone }) => {
     startAt: parseTestTime('2027-01-12T22:00'),
     endAt: parseTestTime('2027-01-13T06:00'),
   });
-  await captureState(phone, 'Clock-in opens at 9:45 pm', 'too-early', SMALL_VARIANT);
+  await captureState(phone, 'Too early to clock in', 'too-early', SMALL_VARIANT);
 
   await agency.rootCollections.agencies.doc(agency.id).update({ status: 'cancelled' });
   await captureState(phone, 'Clock-in is paused', 'read-only');

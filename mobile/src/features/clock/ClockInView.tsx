@@ -9,7 +9,7 @@ import { useCurrentAgency } from '../../data/currentAgency';
 import { useNow } from '../../data/serverTime';
 import { useIsReadOnly } from '../../data/useIsReadOnly';
 import { useIsOnline } from '../../store/connectivity';
-import { Column, NavigationBar, RowGroup, Screen, ScrollContent, Text } from '../../ui';
+import { Column, NavigationBar, Screen, ScrollContent, Text } from '../../ui';
 import { ClockInChecklist } from './ClockInChecklist';
 import { ClockInFooter } from './ClockInFooter';
 import { getClockInState } from './clockInState';
@@ -58,16 +58,14 @@ export function ClockInView({ shift, site, banners }: ClockInViewProps) {
       <ScrollContent>
         {banners}
         <ReadOnlyBanner />
-        {reportStatus !== 'none' && (
-          <>
-            <ReportBanner type="in" status={reportStatus} />
-            <RowGroup>
-              <NotesLinkRow shiftId={shift.id} />
-            </RowGroup>
-          </>
-        )}
+        {reportStatus !== 'none' && <ReportBanner type="in" status={reportStatus} />}
         <Column align="center" gap="xs" style={styles.status}>
-          <GeofenceRadar geofence={site} location={location} isReady={state === 'ready'} />
+          <GeofenceRadar
+            geofence={site}
+            location={location}
+            state={state}
+            isCompact={isReadOnly || reportStatus !== 'none'}
+          />
           <Text role="heading" variant="title" align="center">
             {title}
           </Text>
@@ -77,6 +75,7 @@ export function ClockInView({ shift, site, banners }: ClockInViewProps) {
         </Column>
         <LocationAccessButton {...permission} />
         <ClockInChecklist {...conditions} />
+        {reportStatus !== 'none' && <NotesLinkRow shiftId={shift.id} />}
         <RefusedItemList />
         <TimezoneNote />
       </ScrollContent>

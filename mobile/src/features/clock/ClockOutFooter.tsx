@@ -2,6 +2,7 @@ import { formatDuration, getDurationMin, type Shift } from '@dutymark/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useOutboxSelector } from '../../data/outbox';
 import { useNow } from '../../data/serverTime';
@@ -39,6 +40,7 @@ export function ClockOutFooter({ shift, onReport }: ClockOutFooterProps) {
   const locationService = useServices().location;
   const clockOut = useCallable('clockOut');
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const remainingMin = getDurationMin({ startAt: useNow(), endAt: shift.endAt });
   const hasDraft = useOutboxSelector(({ drafts }) => shift.id in drafts);
   const { sendClockRequest, isServerUnreachable } = useClockRequest();
@@ -58,8 +60,17 @@ export function ClockOutFooter({ shift, onReport }: ClockOutFooterProps) {
     }
   }
 
+  // Above the keyboard, the button could be mistaken for the one that adds the note.
+  if (isKeyboardVisible) {
+    return null;
+  }
   return (
     <>
+      {!isOnline && (
+        <Text variant="caption" tone="muted" align="center">
+          You’re offline. Connect to clock out.
+        </Text>
+      )}
       {onReport && (!isOnline || isServerUnreachable) && (
         <Button
           label="I’ve finished but can’t clock out"
@@ -77,11 +88,6 @@ export function ClockOutFooter({ shift, onReport }: ClockOutFooterProps) {
         isBusy={clockOutAction.isPending}
         onPress={() => void handleClockOutPress()}
       />
-      {!isOnline && (
-        <Text variant="caption" tone="muted" align="center">
-          You’re offline. Connect to clock out.
-        </Text>
-      )}
     </>
   );
 }

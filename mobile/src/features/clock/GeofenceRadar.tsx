@@ -2,10 +2,11 @@ import { formatDistance, type ClockLocation, type Geofence } from '@dutymark/dom
 import { radii, spacing } from '@dutymark/theme';
 import { clamp } from 'es-toolkit';
 import Building2 from 'lucide-react-native/icons/building-2';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line } from 'react-native-svg';
 
 import { Column, Text, useTheme } from '../../ui';
+import type { ClockInState } from './clockInState';
 import { getRadarLayout, OUTER_RING_RADIUS, RADAR_EXTENT } from './radarLayout';
 
 const FULL_SIZE = 2 * RADAR_EXTENT;
@@ -18,17 +19,20 @@ const SITE_RADIUS = 23;
 interface GeofenceRadarProps {
   geofence: Geofence;
   location: ClockLocation | null;
-  isReady: boolean;
+  state: ClockInState;
+  /** Leaves room for a banner. */
+  isCompact: boolean;
 }
 
 /** Hidden from screen readers: the checklist gives the same values. */
-export function GeofenceRadar({ geofence, location, isReady }: GeofenceRadarProps) {
+export function GeofenceRadar({ geofence, location, state, isCompact }: GeofenceRadarProps) {
   const { colors } = useTheme();
-  const size = clamp(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, FULL_SIZE);
+  const { height } = useWindowDimensions();
+  const size = isCompact ? MIN_SIZE : clamp(height - RESERVED_HEIGHT, MIN_SIZE, FULL_SIZE);
   const scale = size / FULL_SIZE;
   const { geofenceRadius, marker } = getRadarLayout(geofence, location);
   const { tint, graphic } = colors.tones.accent;
-  const markerColor = colors.tones[isReady ? 'success' : 'warning'].graphic;
+  const markerColor = colors.tones[state === 'ready' ? 'success' : 'warning'].graphic;
   const isMarkerBelowSite = marker !== null && marker.y > SITE_RADIUS;
   const labelOffset = scale * (isMarkerBelowSite ? -geofenceRadius : geofenceRadius);
 
@@ -57,7 +61,11 @@ export function GeofenceRadar({ geofence, location, isReady }: GeofenceRadarProp
         <Circle r={SITE_RADIUS} fill={colors.accent} />
       </Svg>
       <View style={styles.overlay}>
-        <Building2 size={24 * scale} color={colors.onAccent} />
+        {state === 'no_fix' ? (
+          <ActivityIndicator color={colors.onAccent} />
+        ) : (
+          <Building2 size={24 * scale} color={colors.onAccent} />
+        )}
       </View>
       <View
         style={[
@@ -87,7 +95,7 @@ export function GeofenceRadar({ geofence, location, isReady }: GeofenceRadarProp
 
 const styles = StyleSheet.create({
   // The view box has a margin for the marker, which is usually empty.
-  radar: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  radar: { marginVertical: -spacing.xs },
   overlay: { position: 'absolute' },
   label: {
     paddingHorizontal: spacing.sm,

@@ -1,8 +1,9 @@
 import { isShiftClosed, noteTextSchema, type Shift } from '@dutymark/domain';
-import { sizes } from '@dutymark/theme';
+import { sizes, spacing } from '@dutymark/theme';
 import { useFocusEffect } from '@react-navigation/native';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useOutbox, useOutboxSelector } from '../../data/outbox';
 import { IconButton, SectionHeading, TextField } from '../../ui';
@@ -30,6 +31,7 @@ export function NoteComposer({ shift, title }: { shift: Shift; title: string }) 
 
   return (
     <>
+      {/* A blank detail keeps the heading's height, so the field does not move during typing. */}
       <SectionHeading title={title} detail={isSaved && !isBlank ? 'Draft saved' : ' '} />
       <TextField
         label="Note"
@@ -39,17 +41,24 @@ export function NoteComposer({ shift, title }: { shift: Shift; title: string }) 
         value={text}
         onChangeText={handleChangeText}
         error={textError ?? (hasStorageError ? STORAGE_ERROR_MESSAGE : undefined)}
-        style={{ minHeight: sizes.largeControl }}
+        style={styles.input}
         trailing={
-          <IconButton
-            label="Add note"
-            icon={ArrowUp}
-            variant="primary"
-            isDisabled={isBlank || textError !== undefined}
-            onPress={() => void outbox.submitDraft(shift.id)}
-          />
+          <View style={styles.action}>
+            <IconButton
+              label="Add note"
+              icon={ArrowUp}
+              variant="primary"
+              isDisabled={isBlank || textError !== undefined}
+              onPress={() => void outbox.submitDraft(shift.id)}
+            />
+          </View>
         }
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.largeControl, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  action: { marginRight: spacing.xs },
+});

@@ -2,7 +2,7 @@ import { formatCount } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
-import { IconTile, ListRow } from '../../ui';
+import { IconTile, ListRow, RowGroup } from '../../ui';
 import type { NoteEntry } from './noteEntries';
 import { useNoteEntries } from './useNoteEntries';
 
@@ -16,11 +16,13 @@ export function NotesLinkRow({ shiftId }: { shiftId: string }) {
   const navigation = useNavigation();
   const { entries } = useNoteEntries(shiftId);
   return (
-    <ListRow
-      title="Shift notes"
-      subtitle={entries.length === 0 ? 'Add a note' : formatNoteCount(entries)}
-      leading={<IconTile icon={NotebookPen} />}
-      onPress={() => navigation.navigate('Notes', { shiftId })}
-    />
+    <RowGroup>
+      <ListRow
+        title="Shift notes"
+        subtitle={entries.length === 0 ? 'Add a note' : formatNoteCount(entries)}
+        leading={<IconTile icon={NotebookPen} />}
+        onPress={() => navigation.navigate('Notes', { shiftId })}
+      />
+    </RowGroup>
   );
 }

@@ -1,13 +1,21 @@
-import { formatLocalDate, getLocalDate, hasAttendance, type Shift } from '@dutymark/domain';
+import {
+  formatLocalDate,
+  formatShiftSummary,
+  getLocalDate,
+  hasAttendance,
+  type Shift,
+} from '@dutymark/domain';
 import { groupBy } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
+import { AssigneeAvatar } from '../../components/AssigneeAvatar';
 import { QueryView } from '../../components/QueryView';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useOwnShifts } from '../../data/ownShifts';
+import { useShift } from '../../data/shifts';
 import type { ScreenProps } from '../../routes';
-import { EmptyState, GroupedList, NavigationBar, Screen, Text } from '../../ui';
+import { EmptyState, GroupedList, ListRow, NavigationBar, RowGroup, Screen, Text } from '../../ui';
 import { NoteComposer } from './NoteComposer';
 import type { NoteEntry } from './noteEntries';
 import { NoteRow } from './NoteRow';
@@ -32,10 +40,23 @@ function useWritableShift(shiftId: string): Shift | undefined {
 
 export function NotesScreen({ route }: ScreenProps<'Notes'>) {
   const { shiftId } = route.params;
-  const { agency } = useCurrentAgency();
+  const { agency, timeFormat } = useCurrentAgency();
   const { entries, notesResult } = useNoteEntries(shiftId);
   const writableShift = useWritableShift(shiftId);
+  const shift = useShift(shiftId).data ?? writableShift;
 
+  const header = shift && (
+    <>
+      <RowGroup>
+        <ListRow
+          title={shift.staffName ?? 'Unassigned'}
+          subtitle={formatShiftSummary(shift, timeFormat)}
+          leading={<AssigneeAvatar shift={shift} />}
+        />
+      </RowGroup>
+      {writableShift && <NoteComposer shift={writableShift} title="New note" />}
+    </>
+  );
   const emptyState = notesResult.data && (
     <EmptyState
       icon={NotebookPen}
@@ -45,7 +66,7 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>) {
   );
   const list = (
     <GroupedList
-      header={writableShift && <NoteComposer shift={writableShift} title="New note" />}
+      header={header}
       sections={groupByDate(entries, agency.timezone)}
       renderItem={(entry) => <NoteRow entry={entry} />}
       emptyState={emptyState}

@@ -16,11 +16,10 @@ import {
   Button,
   Card,
   Column,
-  EmptyState,
+  IconTile,
   Metric,
   NavigationBar,
   Row,
-  RowGroup,
   Screen,
   ScrollContent,
   Separator,
@@ -77,16 +76,19 @@ export function ShiftSummaryView({ shift }: { shift: AssignedShift }) {
       }
     >
       <ScrollContent>
-        <EmptyState
-          icon={CircleCheck}
-          tone="success"
-          title="You’re clocked out"
-          message={`${shift.siteName} · ${formatLocalDate(shift.workDate, 'long')}`}
-        />
+        <Row gap="lg">
+          <IconTile icon={CircleCheck} tone="success" isLarge />
+          <Column isFlexible>
+            <Text role="heading" variant="heading">
+              You’re clocked out
+            </Text>
+            <Text tone="muted">
+              {shift.siteName} · {formatLocalDate(shift.workDate)}
+            </Text>
+          </Column>
+        </Row>
         <HoursCard shift={shift} />
-        <RowGroup>
-          <NotesLinkRow shiftId={shift.id} />
-        </RowGroup>
+        <NotesLinkRow shiftId={shift.id} />
         <TimezoneNote />
       </ScrollContent>
     </Screen>

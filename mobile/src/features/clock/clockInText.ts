@@ -66,13 +66,13 @@ function formatStartMessage({ startAt }: Shift, now: number, timeFormat: TimeFor
 function getWindowText(shift: Shift, now: number, timeFormat: TimeFormat): StateText {
   const opensAt = getClockInOpensAt(shift);
   const openingDate = getLocalDate(opensAt, timeFormat.timezone);
-  const openingTime =
+  const relativeTime =
     openingDate === getLocalDate(now, timeFormat.timezone)
       ? `in ${formatDuration(getDurationMin({ startAt: now, endAt: opensAt }))}`
       : `on ${formatLocalDate(openingDate, 'long')}`;
   return {
-    title: `Clock-in opens at ${formatTime(opensAt, timeFormat)}`,
-    message: `That’s ${openingTime}, 15 minutes before your shift.`,
+    title: 'Too early to clock in',
+    message: `Clock-in opens ${relativeTime}, at ${formatTime(opensAt, timeFormat)}.`,
   };
 }
 

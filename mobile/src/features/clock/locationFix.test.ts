@@ -1,4 +1,5 @@
 import { buildTestLocation } from '@dutymark/domain/testing';
+import { focusManager } from '@tanstack/react-query';
 
 import { readLocationOnce } from './locationFix';
 
@@ -45,4 +46,15 @@ it.each([
 
   expect(await readLocationOnce(service)).toBeNull();
   expect(service.watchPosition).not.toHaveBeenCalled();
+});
+
+it('stops waiting when the app leaves the foreground', async () => {
+  const service = createLocationService([]);
+  const result = readLocationOnce(service);
+  await jest.advanceTimersByTimeAsync(0);
+
+  focusManager.setFocused(false);
+
+  expect(await result).toBeNull();
+  expect(service.stopWatch).toHaveBeenCalledTimes(1);
 });

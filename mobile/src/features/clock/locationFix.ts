@@ -1,4 +1,5 @@
 import { isLocationAccurate, SECOND_MS, type ClockLocation } from '@dutymark/domain';
+import { focusManager } from '@tanstack/react-query';
 import { noop, omit } from 'es-toolkit';
 
 import type { LocationFix, LocationService } from '../../services/locationService';
@@ -24,9 +25,12 @@ export async function readLocationOnce(service: LocationService): Promise<ClockL
   }
   let location: ClockLocation | null = null;
   let stopWatch = noop;
+  let unsubscribeFromFocus = noop;
   let timer: ReturnType<typeof setTimeout> | undefined;
   await new Promise<void>((resolve) => {
     timer = setTimeout(resolve, READ_TIMEOUT_MS);
+    // Android pauses timers in the background, so locking the phone would delay the clock-out.
+    unsubscribeFromFocus = focusManager.subscribe(() => resolve());
     stopWatch = service.watchPosition((fix) => {
       if (isFixRecent(fix, Date.now())) {
         location = convertToLocation(fix);
@@ -37,6 +41,7 @@ export async function readLocationOnce(service: LocationService): Promise<ClockL
     }, resolve);
   }).catch(noop);
   clearTimeout(timer);
+  unsubscribeFromFocus();
   stopWatch();
   return location;
 }

@@ -2,6 +2,7 @@ import type { ClockEvent, DeviceReading, Shift } from '@dutymark/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { REQUEST_TIMEOUT_MS } from '../../data/callFunction';
 import { getErrorDetails } from '../../data/errors';
 import { getOwnShiftsKey } from '../../data/ownShifts';
 import { PERSISTED_KEY_PREFIX } from '../../data/queryCache';
@@ -28,8 +29,10 @@ export function useClockRequest() {
   async function recordClockEvent(call: ClockCall): Promise<void> {
     const reading = { device: await device.getDeviceInfo(), deviceTime: Date.now() };
     const { clockEvent } = await call(reading);
-    // A repeated call returns the earlier event, whose `recordedAt` is not the current time.
-    if (clockEvent.deviceTime === reading.deviceTime) {
+    // The timer starts at 00:00 because `recordedAt` becomes the current server time. That does not
+    // hold for a repeated call's event, or for a reply that arrived while the app was suspended.
+    const isNewEvent = clockEvent.deviceTime === reading.deviceTime;
+    if (isNewEvent && Date.now() - reading.deviceTime < REQUEST_TIMEOUT_MS) {
       queryClient.setQueryData(CLOCK_OFFSET_QUERY_KEY, clockEvent.recordedAt - Date.now());
     }
     // The connection can drop before the listener delivers the changed shift.
