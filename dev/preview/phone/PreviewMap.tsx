@@ -1,4 +1,5 @@
-import { convertToRadians, type Coordinates } from '@dutymark/domain';
+import { convertToRadians } from '@dutymark/domain';
+import { getOffsetM } from '@dutymark/mobile/src/services/native/mapGeometry';
 import type { SiteMapProps } from '@dutymark/mobile/src/services/nativeViews';
 import { lightColors } from '@dutymark/theme';
 import { useState, type MouseEvent } from 'react';
@@ -19,18 +20,14 @@ export function PreviewMap({ geofence, pin, markers, isDark, onPinChange }: Site
   const geofenceColor = lightColors.tones.accent.graphic;
   const metresPerLongitude = METRES_PER_DEGREE * Math.cos(convertToRadians(geofence.lat));
 
-  const getOffsetM = ({ lat, lng }: Coordinates) => ({
-    eastM: (lng - geofence.lng) * metresPerLongitude,
-    southM: (geofence.lat - lat) * METRES_PER_DEGREE,
-  });
   const points = [{ ...geofence, id: 'pin', view: pin }, ...markers].map((point) => ({
     ...point,
-    ...getOffsetM(point),
+    ...getOffsetM(geofence, point),
   }));
   const pixelsPerMetre = Math.min(
     (width / 2 - 2 * EDGE_PADDING) / Math.max(...points.map(({ eastM }) => Math.abs(eastM))),
     (height / 2 - EDGE_PADDING) /
-      Math.max(150, geofence.radiusM, ...points.map(({ southM }) => Math.abs(southM))),
+      Math.max(150, geofence.radiusM, ...points.map(({ northM }) => Math.abs(northM))),
   );
 
   function movePin({ clientX, clientY, currentTarget }: MouseEvent): void {
@@ -66,13 +63,13 @@ export function PreviewMap({ geofence, pin, markers, isDark, onPinChange }: Site
           strokeWidth={2}
         />
       </svg>
-      {points.map(({ id, view, eastM, southM }) => (
+      {points.map(({ id, view, eastM, northM }) => (
         <div
           key={id}
           style={{
             position: 'absolute',
             left: width / 2 + eastM * pixelsPerMetre,
-            top: height / 2 + southM * pixelsPerMetre,
+            top: height / 2 - northM * pixelsPerMetre,
             translate: '-50% -50%',
             pointerEvents: 'none',
           }}

@@ -1,10 +1,11 @@
 import { SECOND_MS, SITE_RADIUS_M } from '@dutymark/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { requestPreciseLocation } from '../../components/requestPreciseLocation';
 import { useAction } from '../../data/useAction';
 import type { LocationFix } from '../../services/locationService';
 import { useServices } from '../../services/ServicesContext';
-import { requestConfirmation, showToast } from '../../store/overlays';
+import { showToast } from '../../store/overlays';
 
 const FIX_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -40,19 +41,8 @@ export function useCurrentLocation(onFix: (fix: LocationFix) => void) {
   }, [isWatching, location]);
 
   const accessRequest = useAction(async () => {
-    const access = await location.requestAccess();
-    if (access === 'granted') {
-      setIsWatching(true);
-      return;
-    }
-    const shouldOpenSettings = await requestConfirmation({
-      title: 'Precise location is off',
-      message: 'Turn it on in Settings to place the pin where you’re standing.',
-      confirmLabel: 'Open settings',
-    });
-    if (shouldOpenSettings) {
-      await location.openSettings(access);
-    }
+    const settingsMessage = 'Turn it on in Settings to place the pin where you’re standing.';
+    setIsWatching(await requestPreciseLocation(location, settingsMessage));
   });
 
   return { requestLocation: accessRequest.run, isLocating: isWatching };
