@@ -38,7 +38,9 @@ test('pays a worker blocked by poor accuracy after one request and one approval'
 
   await expect(adminPhone.getButton('Approve 1 ready line')).toBeVisible();
   await expect(adminPhone.getByRole('group', 'Payable 8h 35m')).toBeVisible();
-  await expect(phone.getText(/^\+8h 35m · Priya Nair · I couldn’t clock in/)).toBeVisible();
+  await expect(
+    phone.getText(/^\+8h 35m · Approved by Priya Nair · I couldn’t clock in/),
+  ).toBeVisible();
 });
 
 test('lets a worker contest an unpaid break and an admin change the hours', async ({

@@ -110,6 +110,27 @@ test('adjustment and correction', async ({ agency }) => {
   await captureScreen(phone, 'timesheets-corrected-shift', { hasSmallVariant: true });
 });
 
+test('approval and export of an unfinished period', async ({ agency }) => {
+  await seedClosedShifts(agency, [{}]);
+  let releaseApproval;
+  await phone.page.route('**/approveTimesheetLines', (route) => {
+    releaseApproval = () => route.continue();
+  });
+  await phone.pressButton('Approve 1 with no flags');
+  await phone.answerDialog('Approve');
+  await expect.poll(() => releaseApproval).toBeDefined();
+  await captureScreen(phone, 'timesheets-approving');
+  await releaseApproval();
+
+  await phone.pressButton('Export payroll summary');
+  await captureScreen(phone, 'timesheets-early-export-dialog');
+  await phone.answerDialog('Cancel');
+  await phone.pressButton('Export');
+  await phone.setState({ isOnline: false });
+  await phone.pressButton(/^Timesheet CSV/);
+  await captureScreen(phone, 'timesheets-export-offline');
+});
+
 test('periods and connection states', async () => {
   await expect(phone.getText('No hours in this period')).toBeVisible();
   await captureScreen(phone, 'timesheets-empty');

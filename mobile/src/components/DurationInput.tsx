@@ -14,11 +14,7 @@ interface DurationInputProps<Input extends FieldValues, Output> {
   name: FieldPathByValue<Input, DurationText>;
 }
 
-const NUMBER_INPUT_PROPS = {
-  inputMode: 'numeric',
-  placeholder: '0',
-  selectTextOnFocus: true,
-} as const;
+const NUMBER_INPUT_PROPS = { inputMode: 'numeric', placeholder: '0' } as const;
 
 /** Hours and minutes as one form field with one error. */
 export function DurationInput<Input extends FieldValues, Output>({

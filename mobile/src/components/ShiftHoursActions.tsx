@@ -1,24 +1,25 @@
 import { isApprovable, type Shift, type TimesheetLine } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useCurrentAgency } from '../data/currentAgency';
 import { useShiftHours, type ShiftHours } from '../data/shiftHours';
 import { useLineApproval } from '../data/useLineApproval';
 import { Button, Row } from '../ui';
 import { AdjustmentSheet } from './AdjustmentSheet';
+import { useGoBackWhen } from './useGoBackWhen';
 import { useSheetItem } from './useSheetItem';
 
 function AdminActions({ lines, payableMin, pendingRequest }: ShiftHours) {
   const navigation = useNavigation();
-  const { approveLines, progress } = useLineApproval(() => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
+  const [hasApproved, setHasApproved] = useState(false);
+  const { approveLines, progress } = useLineApproval(() => setHasApproved(true));
   // The line is fixed when the sheet opens, so a retry after a timeout repeats the same request.
   const { item: sheetLine, sheetProps, openSheet } = useSheetItem<TimesheetLine>();
   const draftLines = lines.filter(isApprovable);
   const line = draftLines.at(-1) ?? lines[0];
+  // Waiting for the listener keeps the previous screen from showing the line as a draft.
+  useGoBackWhen(hasApproved && draftLines.length === 0);
   if (line === undefined || line.isOpen) {
     return null;
   }

@@ -18,6 +18,7 @@ import { useShiftHours } from '../data/shiftHours';
 import { useShiftRecords } from '../data/shiftRecords';
 import { Badge, Column, ListRow, Row, RowGroup, SectionHeading, Text } from '../ui';
 import { BackdatedShiftBanner } from './BackdatedShiftBanner';
+import { formatAdjustmentAuthor } from './formatAdjustmentAuthor';
 import { getLineStatusStyle } from './lineStatus';
 import { TimeRequestRow } from './TimeRequestRow';
 
@@ -44,7 +45,7 @@ function AdjustmentRow({ adjustment, shift }: { adjustment: Adjustment; shift: S
       <Column isFlexible>
         <Text variant="bodyStrong">{adjustment.reason}</Text>
         <Text variant="caption" tone="muted">
-          {adjustment.authorName ?? 'Automatic'} ·{' '}
+          {formatAdjustmentAuthor(adjustment) ?? 'Automatic'} ·{' '}
           {formatTimeOnShift(adjustment.createdAt, shift, timeFormat)}
         </Text>
       </Column>

@@ -13,7 +13,7 @@ import { Badge, Column, Row, Text, Touchable, useTheme, type BadgeProps } from '
 
 const STATUS_BADGES: Record<TimeRequest['status'], BadgeProps> = {
   pending: { label: 'Waiting', tone: 'info' },
-  approved: { label: 'Accepted', tone: 'success' },
+  approved: { label: 'Approved', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger' },
 };
 

@@ -6,11 +6,13 @@ import {
   formatTimeRange,
   getLocalDate,
   getPayableMin,
+  type Adjustment,
   type TimeFormat,
 } from '@dutymark/domain';
 import { compact } from 'es-toolkit';
 
 import { DateBlock } from '../../components/DateBlock';
+import { formatAdjustmentAuthor } from '../../components/formatAdjustmentAuthor';
 import { getLineStatusStyle } from '../../components/lineStatus';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { ListRow, Text } from '../../ui';
@@ -31,6 +33,11 @@ function describeLine(line: OwnLine, timeFormat: TimeFormat): string {
     : formatTimeRange({ startAt: clockInAt, endAt: clockOutAt }, timeFormat);
 }
 
+function describeAdjustment(adjustment: Adjustment): string {
+  const amount = formatAdjustment(adjustment.adjustmentMin);
+  return compact([amount, formatAdjustmentAuthor(adjustment), adjustment.reason]).join(' · ');
+}
+
 export function OwnLineRow({ line, onPress }: { line: OwnLine; onPress: () => void }) {
   const { timeFormat } = useCurrentAgency();
   const status = line.hasPendingRequest ? PENDING_REQUEST_STYLE : getLineStatusStyle(line);
@@ -49,9 +56,9 @@ export function OwnLineRow({ line, onPress }: { line: OwnLine; onPress: () => vo
       }
       onPress={onPress}
     >
-      {line.adjustments.map(({ id, adjustmentMin, authorName, reason }) => (
-        <Text key={id} variant="caption" tone="muted" numberOfLines={3}>
-          {compact([formatAdjustment(adjustmentMin), authorName, reason]).join(' · ')}
+      {line.adjustments.map((adjustment) => (
+        <Text key={adjustment.id} variant="caption" tone="muted" numberOfLines={3}>
+          {describeAdjustment(adjustment)}
         </Text>
       ))}
     </ListRow>

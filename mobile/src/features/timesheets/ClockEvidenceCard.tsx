@@ -2,7 +2,8 @@ import { formatTimeOnShift, formatTimeRange, type Shift } from '@dutymark/domain
 
 import { FlagBadges } from '../../components/ShiftBadges';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { Card, Row, SectionHeading, Text } from '../../ui';
+import { Card, SectionHeading } from '../../ui';
+import { ValueRow } from './ValueRow';
 
 export function ClockEvidenceCard({ shift }: { shift: Shift }) {
   const { timeFormat } = useCurrentAgency();
@@ -19,12 +20,7 @@ export function ClockEvidenceCard({ shift }: { shift: Shift }) {
       <SectionHeading title="On record" />
       <Card gap="xs">
         {Object.entries(valuesByLabel).map(([label, value]) => (
-          <Row key={label} gap="md" justify="space-between">
-            <Text tone="muted">{label}</Text>
-            <Text variant="bodyStrong" align="right">
-              {value}
-            </Text>
-          </Row>
+          <ValueRow key={label} label={label} value={value} />
         ))}
         <FlagBadges flags={shift.flags} />
       </Card>

@@ -1,11 +1,13 @@
 import { formatCount, formatDuration, sumLines, type DateRange } from '@dutymark/domain';
+import { sizes } from '@dutymark/theme';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Share from 'lucide-react-native/icons/share';
+import { StyleSheet } from 'react-native';
 
 import { useIsReadOnly } from '../../data/useIsReadOnly';
 import { useLineApproval } from '../../data/useLineApproval';
 import { requestConfirmation } from '../../store/overlays';
-import { Button, Column, ProgressBar, Text } from '../../ui';
+import { Button, Column, ProgressBar, Row, Text } from '../../ui';
 import type { Timesheet } from './buildTimesheet';
 import { useSummaryExport } from './useSummaryExport';
 
@@ -29,8 +31,14 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
 
   if (progress) {
     return (
-      <Column gap="sm">
-        <Text variant="label">Approving {formatCount(progress.totalCount, 'line')}…</Text>
+      <Column gap="sm" justify="center" style={styles.progress}>
+        <Row gap="sm" justify="space-between">
+          <Text variant="label">Approving…</Text>
+          <Text variant="caption" tone="muted" isTabular>
+            {progress.processedCount.toLocaleString('en-GB')} of{' '}
+            {formatCount(progress.totalCount, 'line')}
+          </Text>
+        </Row>
         <ProgressBar label="Approving" fraction={progress.processedCount / progress.totalCount} />
       </Column>
     );
@@ -62,3 +70,5 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
     />
   );
 }
+
+const styles = StyleSheet.create({ progress: { minHeight: sizes.control } });

@@ -1,7 +1,7 @@
 import { formatDuration, type CallableInput, type TimeRequest } from '@dutymark/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useGoBackWhen } from '../../components/useGoBackWhen';
 import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
 import { showToast } from '../../store/overlays';
@@ -16,19 +16,18 @@ interface TimeRequestActionsProps {
 }
 
 export function TimeRequestActions({ request, payableMin }: TimeRequestActionsProps) {
-  const navigation = useNavigation();
   const resolveTimeRequest = useCallable('resolveTimeRequest');
   const [openSheet, setOpenSheet] = useState<'change' | 'decline' | null>(null);
+  const [hasDecided, setHasDecided] = useState(false);
   const closeSheet = () => setOpenSheet(null);
+  useGoBackWhen(hasDecided && request.status !== 'pending');
 
   async function sendDecision(
     decision: Omit<CallableInput<'resolveTimeRequest'>, 'timeRequestId'>,
   ): Promise<void> {
     await resolveTimeRequest({ timeRequestId: request.id, ...decision });
     showToast(decision.isApproved ? 'Request approved' : 'Request declined');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    setHasDecided(true);
   }
 
   const approval = useAction(() => sendDecision({ isApproved: true }));

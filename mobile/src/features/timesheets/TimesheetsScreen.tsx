@@ -3,14 +3,16 @@ import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState } from 'react';
 
 import { ListFallback } from '../../components/ListFallback';
+import { PeriodPicker } from '../../components/PeriodPicker';
 import { StaleBanner } from '../../components/QueryView';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
-import { Button, GroupedList, IconButton, Screen, TitleBar } from '../../ui';
+import { Button, Card, GroupedList, IconButton, Screen, TitleBar } from '../../ui';
 import { EMPTY_FILTER, type TimesheetRow } from './buildTimesheet';
 import { EarlierDraftsBanner } from './EarlierDraftsBanner';
 import { ExportSheet } from './ExportSheet';
 import { GroupTotalsRow } from './GroupTotalsRow';
-import { PeriodSummaryCard } from './PeriodSummaryCard';
+import { PeriodAction } from './PeriodAction';
+import { PeriodTotals } from './PeriodTotals';
 import { TimesheetEmptyState } from './TimesheetEmptyState';
 import { TimesheetFilters } from './TimesheetFilters';
 import { TimesheetLineRow } from './TimesheetLineRow';
@@ -72,11 +74,11 @@ export function TimesheetsScreen() {
           <>
             {timesheet && result.error && <StaleBanner result={result} />}
             <ReadOnlyBanner />
-            <PeriodSummaryCard
-              period={period}
-              timesheet={timesheet}
-              onPeriodChange={selectPeriod}
-            />
+            <Card gap="md">
+              <PeriodPicker period={period} onChange={selectPeriod} />
+              <PeriodTotals totals={timesheet?.totals} />
+              {timesheet && <PeriodAction period={period} timesheet={timesheet} />}
+            </Card>
             <EarlierDraftsBanner beforeDate={period.fromDate} onReview={reviewPeriodOf} />
             <TimesheetFilters
               timesheet={timesheet}
