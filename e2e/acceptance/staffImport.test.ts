@@ -42,6 +42,25 @@ test('names the line of each problem and keeps the paste', async ({ agency, open
   await expect(phone.getField('Staff list')).toHaveValue(text);
 });
 
+test('returns to a line that was left out and invites it once corrected', async ({
+  agency,
+  openPhone,
+}) => {
+  const text = 'Ana Sousa,ana@example.com\nBo Chen,bo@example';
+  const phone = await openPhone(agency.owner);
+  await previewStaffList(phone, text);
+  await phone.pressButton('Invite 1 person');
+  await expect(phone.getText(/^1 line was left out/)).toBeVisible();
+
+  await phone.pressButton('Edit list');
+  await expect(phone.getField('Staff list')).toHaveValue(text);
+  await phone.fillField('Staff list', `${text}.com`);
+  await phone.pressButton('Preview');
+  await phone.pressButton('Invite 1 person');
+
+  await expect(phone.getText('2 people invited')).toBeVisible();
+});
+
 test('resumes after a lost response and invites nobody twice', async ({
   agency,
   openPhone,

@@ -40,6 +40,23 @@ test('staff list', async ({ agency, openPhone }) => {
   await captureScreen(phone, 'team-member-revoked');
 });
 
+test('staff list without data', async ({ agency, openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.route('**/Listen/channel?*', (route) => {
+    const body = decodeURIComponent(route.request().postData() ?? '');
+    const isStaffListQuery = body.includes('"collectionId":"memberships"}],"orderBy"');
+    return isStaffListQuery || route.continue();
+  });
+  await phone.signIn(agency.owner);
+  await phone.openTab('Staff');
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeVisible();
+  await captureScreen(phone, 'team-list-loading');
+
+  await phone.setState({ isOnline: false });
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'team-list-unavailable');
+});
+
 test('500 staff', async ({ agency, openPhone, server }) => {
   await agency.callAs(agency.owner, 'changeTrialTier', { tier: 'enterprise' });
   await seedPeople(agency, 499);

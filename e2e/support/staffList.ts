@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildTestMembership } from '@dutymark/domain/testing';
 import { deburr, range } from 'es-toolkit';
 
 const FIRST_NAMES =
@@ -29,5 +32,10 @@ export function formatStaffList(people) {
 }
 
 export function seedPeople(agency, personCount) {
-  return Promise.all(buildPeople(personCount).map((person) => agency.seedMember(person)));
+  const batch = agency.dependencies.firestore.batch();
+  for (const person of buildPeople(personCount)) {
+    const member = buildTestMembership({ ...person, agencyId: agency.id, userId: randomUUID() });
+    batch.set(agency.collections.memberships.doc(member.id), member);
+  }
+  return batch.commit();
 }

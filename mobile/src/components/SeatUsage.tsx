@@ -1,16 +1,9 @@
 import { formatCount } from '@dutymark/domain';
-import type { ReactNode } from 'react';
 
 import { useCurrentAgency } from '../data/currentAgency';
 import { Column, ProgressBar, Row, Text } from '../ui';
 
-interface SeatUsageProps {
-  usedSeatCount: number;
-  /** Replaces the count of free seats. */
-  trailing?: ReactNode;
-}
-
-export function SeatUsage({ usedSeatCount, trailing }: SeatUsageProps) {
+export function SeatUsage({ usedSeatCount }: { usedSeatCount: number }) {
   const { seatLimit } = useCurrentAgency().agency;
   const [usage, availability] =
     seatLimit === null
@@ -20,11 +13,9 @@ export function SeatUsage({ usedSeatCount, trailing }: SeatUsageProps) {
     <Column gap="md">
       <Row gap="sm" justify="space-between" canWrap>
         <Text variant="bodyStrong">{usage}</Text>
-        {trailing ?? (
-          <Text variant="caption" tone="muted">
-            {availability}
-          </Text>
-        )}
+        <Text variant="caption" tone="muted">
+          {availability}
+        </Text>
       </Row>
       {seatLimit !== null && (
         <ProgressBar

@@ -5,14 +5,13 @@ import { useAction } from './useAction';
 import { useCallable } from './useCallable';
 
 /** The owner's two ways to change tier. `onTierChange` is not called for a pending request. */
-export function usePlanChanges(onTierChange?: () => void) {
+export function usePlanChanges(onTierChange: (tier: PlanTier) => void) {
   const changeTrialTier = useCallable('changeTrialTier');
   const startSubscription = useCallable('startSubscription');
 
   const trialAction = useAction(async (tier: PlanTier) => {
     await changeTrialTier({ tier });
-    showToast(`Your trial is now on ${PLAN_TIER_LABELS[tier]}`);
-    onTierChange?.();
+    onTierChange(tier);
   });
 
   const subscribeAction = useAction(async (tier: PlanTier) => {
@@ -26,9 +25,10 @@ export function usePlanChanges(onTierChange?: () => void) {
       return;
     }
     const { isPending } = await startSubscription({ tier });
-    showToast(isPending ? `${tierLabel} plan requested` : `You’re now on ${tierLabel}`);
-    if (!isPending) {
-      onTierChange?.();
+    if (isPending) {
+      showToast(`${tierLabel} plan requested`);
+    } else {
+      onTierChange(tier);
     }
   });
 

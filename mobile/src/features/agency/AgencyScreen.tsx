@@ -59,7 +59,7 @@ export function AgencyScreen() {
           />
           <ListRow
             title="Audit log"
-            subtitle="Check and export every clock-in and clock-out"
+            subtitle="Every clock-in and clock-out"
             leading={<IconTile icon={ShieldCheck} />}
             onPress={() => navigation.navigate('AuditLog')}
           />

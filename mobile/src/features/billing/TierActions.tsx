@@ -3,12 +3,15 @@ import { hasSubscribedToTier, PLAN_TIER_LABELS, type PlanTier } from '@dutymark/
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useIsTrialRunning } from '../../data/useIsTrialRunning';
 import { usePlanChanges } from '../../data/usePlanChanges';
+import { showToast } from '../../store/overlays';
 import { Button } from '../../ui';
 
 export function TierActions({ tier }: { tier: PlanTier }) {
   const { agency } = useCurrentAgency();
   const isTrialRunning = useIsTrialRunning();
-  const { trialAction, subscribeAction } = usePlanChanges();
+  const { trialAction, subscribeAction } = usePlanChanges((newTier) =>
+    showToast(`You’re now on ${PLAN_TIER_LABELS[newTier]}`),
+  );
   const tierLabel = PLAN_TIER_LABELS[tier];
   return (
     <>

@@ -1,6 +1,7 @@
 import {
   countUsedSeats,
   formatCount,
+  hasRowProblem,
   isRowInvitable,
   type Membership,
   type StaffListRow,
@@ -13,11 +14,11 @@ import { ImportRow } from './ImportRow';
 
 const GROUP_NAMES = ['Won’t be invited', 'Ready to invite', 'Already on your list'] as const;
 
-function getGroupName({ errorReason }: StaffListRow): (typeof GROUP_NAMES)[number] {
-  if (errorReason === null) {
+function getGroupName(row: StaffListRow): (typeof GROUP_NAMES)[number] {
+  if (isRowInvitable(row)) {
     return 'Ready to invite';
   }
-  return errorReason === 'already_member' ? 'Already on your list' : 'Won’t be invited';
+  return hasRowProblem(row) ? 'Won’t be invited' : 'Already on your list';
 }
 
 function groupRows(rows: StaffListRow[]) {

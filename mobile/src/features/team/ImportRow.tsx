@@ -44,7 +44,7 @@ export function ImportRow({ row }: { row: StaffListRow }) {
       )}
       {hasInvalidPhone && (
         <Text variant="label" tone="warning">
-          Line {lineNumber}: Phone number isn’t valid, so it’s left out
+          Line {lineNumber}: Invalid phone number left out
         </Text>
       )}
     </PersonRow>

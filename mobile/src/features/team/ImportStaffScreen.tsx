@@ -1,6 +1,7 @@
 import {
   callables,
   evaluateStaffList,
+  hasRowProblem,
   isRowInvitable,
   LIMITS,
   markExistingMembers,
@@ -41,9 +42,13 @@ export function ImportStaffScreen({ navigation }: ScreenProps<'ImportStaff'>) {
 
   async function previewList(): Promise<void> {
     if (await form.trigger('text', { shouldFocus: true })) {
-      form.clearErrors();
       setParsedRows(evaluateStaffList(form.getValues('text')));
     }
+  }
+
+  function editList(): void {
+    form.reset(undefined, { keepValues: true, keepDirty: true });
+    setParsedRows(null);
   }
 
   if (parsedRows === null) {
@@ -83,7 +88,11 @@ export function ImportStaffScreen({ navigation }: ScreenProps<'ImportStaff'>) {
   if (form.formState.isSubmitSuccessful) {
     return (
       <Screen header={HEADER} footer={<Button label="Done" onPress={() => navigation.goBack()} />}>
-        <ImportResult invites={invites} />
+        <ImportResult
+          invites={invites}
+          problemCount={rows.filter(hasRowProblem).length}
+          onEdit={editList}
+        />
       </Screen>
     );
   }
@@ -96,7 +105,7 @@ export function ImportStaffScreen({ navigation }: ScreenProps<'ImportStaff'>) {
           <ImportActions
             members={membersResult.data}
             inviteCount={emails.length}
-            onEdit={() => setParsedRows(null)}
+            onEdit={editList}
             onSubmit={submitForm}
           />
         </>

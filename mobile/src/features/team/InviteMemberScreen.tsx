@@ -47,6 +47,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
   const { form, submitForm, isSubmitting } = useSchemaForm({
     schema: callables.createInvite.request,
     defaultValues: { name: '', email: '', phone: '', payrollId: '', role: 'staff' },
+    fieldsByReason: { already_member: 'email' },
     async onSubmit(values) {
       try {
         linkSheet.openSheet(await createInvite(values));

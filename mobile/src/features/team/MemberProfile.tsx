@@ -16,7 +16,7 @@ function DetailRow({ label, value }: { label: string; value: string | null }) {
       {value === null ? (
         <Text tone="muted">Not set</Text>
       ) : (
-        <Text variant="bodyStrong" selectable>
+        <Text variant="bodyStrong" selectable style={styles.detailValue}>
           {value}
         </Text>
       )}
@@ -62,4 +62,5 @@ export function MemberProfile({ member }: { member: Membership }) {
 
 const styles = StyleSheet.create({
   detailRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  detailValue: { maxWidth: '100%' },
 });

@@ -62,7 +62,7 @@ export function UpcomingShifts({ staffUserId }: { staffUserId: string }) {
       <ListRow
         key={shift.id}
         title={formatTimeRange(shift, timeFormat)}
-        subtitle={`${shift.siteName} · ${formatLocalDate(shift.workDate)}`}
+        subtitle={`${shift.siteName} · ${formatLocalDate(shift.workDate, 'month')}`}
         leading={<DateBlock date={shift.workDate} />}
         trailing={status === 'scheduled' ? undefined : <ShiftStatusBadge status={status} />}
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}

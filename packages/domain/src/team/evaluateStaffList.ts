@@ -52,6 +52,11 @@ export function isRowInvitable({ errorReason }: StaffListRow): boolean {
   return errorReason === null;
 }
 
+/** Whether the row's person is neither invitable nor already a member. */
+export function hasRowProblem({ errorReason }: StaffListRow): boolean {
+  return errorReason !== null && errorReason !== 'already_member';
+}
+
 /** Parses and validates `text`. Of the valid rows that share an email, only the first is invitable. */
 export function evaluateStaffList(text: string): StaffListRow[] {
   const seenEmails = new Set<string>();
