@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
+
+import { describePlatform } from '../testing/describePlatform';
+import { renderComponent } from '../testing/renderWithFakes';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+function renderSheet({ isOpen }) {
+  const onClose = jest.fn();
+  renderComponent(
+    <Sheet title="Filter" isOpen={isOpen} onClose={onClose}>
+      <Text>Oak House</Text>
+    </Sheet>,
+  );
+  return onClose;
+}
+
+test('a closed sheet mounts no content', () => {
+  renderSheet({ isOpen: false });
+
+  expect(screen.queryByText('Oak House')).not.toBeOnTheScreen();
+});
+
+test('an open sheet has a heading and a close button', async () => {
+  const onClose = renderSheet({ isOpen: true });
+  await screen.findByRole('heading', { name: 'Filter' });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close sheet' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describePlatform('android', () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  const pressBackButton = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  beforeEach(() => exitApp.mockClear());
+
+  test('the back button closes an open sheet and nothing else', async () => {
+    const onClose = renderSheet({ isOpen: true });
+    await screen.findByText('Oak House');
+
+    pressBackButton();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+    expect(exitApp).not.toHaveBeenCalled();
+  });
+
+  test('a closed sheet does not handle the back button', () => {
+    const onClose = renderSheet({ isOpen: false });
+
+    pressBackButton();
+
+    expect(onClose).not.toHaveBeenCalled();
+    expect(exitApp).toHaveBeenCalledTimes(1);
+  });
+});
