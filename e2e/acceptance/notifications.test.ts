@@ -65,6 +65,33 @@ test('registers the push token after the explained permission request', async ({
   await expect(phone.getText('Never miss a clock-in')).toBeHidden();
 });
 
+test('a dismissed permission prompt stays dismissed after a restart', async ({
+  agency,
+  openPhone,
+}) => {
+  const phone = await openPhone(agency.worker, { notificationPermission: 'undetermined' });
+  await phone.pressButton('Not now');
+  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes('PromptDismissed'));
+
+  await phone.restartApp();
+
+  await expect(phone.getText('No shifts assigned.')).toBeVisible();
+  await expect(phone.getText('Never miss a clock-in')).toBeHidden();
+});
+
+test('an admin turns off alert emails', async ({ agency, openPhone }) => {
+  const phone = await openPhone(agency.owner);
+  await phone.openTab('Agency');
+  await phone.pressButton(/Account/);
+
+  await phone.getByRole('switch', 'Alert emails').click();
+
+  await expect(phone.getByRole('switch', 'Alert emails')).not.toBeChecked();
+  expect(await agency.readDocument('memberships', agency.owner.id)).toMatchObject({
+    isAlertEmailEnabled: false,
+  });
+});
+
 test('with permission denied, a reminder appears only in the inbox', async ({
   agency,
   openPhone,

@@ -1,4 +1,5 @@
 import { parseTestTime, TEST_NOW } from '@dutymark/domain/testing';
+import { noop } from 'es-toolkit';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
@@ -36,7 +37,7 @@ const ADMIN_MESSAGES = [
     '12T08:35',
     'late_alert',
     'Tom Reyes is late',
-    'Tue 12 Jan, 08:30 – 16:30 at Elm Lodge. No clock-in was recorded.',
+    'Tue 12 Jan, 08:30 – 16:30 at Elm Lodge\nNo clock-in was recorded.',
   ],
   [
     '12T07:12',
@@ -54,7 +55,7 @@ const ADMIN_MESSAGES = [
     '11T15:00',
     'missed_alert',
     'Jon Park missed a shift',
-    'Mon 11 Jan, 07:00 – 15:00 at Riverside Court. They reported being on site but couldn’t clock in.',
+    'Mon 11 Jan, 07:00 – 15:00 at Riverside Court\nThey reported being on site but couldn’t clock in.',
   ],
   [
     '09T18:02',
@@ -151,4 +152,21 @@ test('admin inbox and composer', async ({ agency, openPhone }) => {
   await agency.rootCollections.agencies.doc(agency.id).update({ status: 'cancelled' });
   await expect(phone.getByRole('alert')).toBeVisible();
   await captureScreen(phone, 'messages-compose-read-only');
+});
+
+test('loading inbox', async ({ agency, openPhone }) => {
+  const phone = await openPhone(agency.worker);
+  await expect(phone.getText('No shifts assigned.')).toBeVisible();
+  await phone.page.route(/Firestore\/Listen/, noop);
+  await phone.openTab('Inbox');
+  await expect(phone.getByRole('progressbar', 'Loading')).toBeVisible();
+  await captureScreen(phone, 'messages-inbox-loading');
+});
+
+test('admin notification settings', async ({ agency, openPhone }) => {
+  const phone = await openPhone(agency.owner, { notificationPermission: 'undetermined' });
+  await phone.openTab('Agency');
+  await phone.pressButton(/Account/);
+  await phone.getByRole('switch', 'Alert emails').hover();
+  await captureScreen(phone, 'messages-settings-admin', { hasSmallVariant: true });
 });

@@ -34,7 +34,13 @@ export function createFakePushService(phone: PhoneStore, functions: Functions): 
     onPress(listener) {
       const { pushToken } = phone.getState();
       const stopPolling =
-        pushToken === null ? noop : subscribeToDevPushes(functions, pushToken, displayNotification);
+        pushToken === null
+          ? noop
+          : subscribeToDevPushes(
+              functions,
+              pushToken,
+              (payload) => void displayNotification(payload),
+            );
       const unsubscribe = phone.subscribe(
         (state) => state.pressedNotification,
         (payload) => {

@@ -15,8 +15,7 @@ const DISMISSAL_QUERY_KEY = [PERSISTED_KEY_PREFIX, 'isNotificationPromptDismisse
 const EXPLANATIONS: Record<Role, { title: string; message: string }> = {
   staff: {
     title: 'Never miss a clock-in',
-    message:
-      'Get a reminder an hour and 10 minutes before each shift, and if you forget to clock out.',
+    message: 'Get reminders before each shift, and messages from your agency.',
   },
   admin: {
     title: 'Know when a shift needs you',

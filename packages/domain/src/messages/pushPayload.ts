@@ -3,6 +3,10 @@ import type { Message, MessageContent } from './message';
 /** APNs and FCM limit a payload to 4 kB; a code point has up to 4 bytes. */
 const MAX_BODY_CODE_POINT_COUNT = 500;
 
+/**
+ * After an offline sign-out, a push can arrive before the phone has released its token. A vendor
+ * adapter must therefore display a payload only if `toUserId` is the signed-in user.
+ */
 export interface PushPayload extends MessageContent {
   messageId: string;
   agencyId: string;

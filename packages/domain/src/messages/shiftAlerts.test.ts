@@ -9,6 +9,6 @@ it.each([
   expect(
     buildShiftAlerts(buildTestShift(overrides), 'late', ['admin-1'], 'Europe/Paris'),
   ).toMatchObject([
-    { title: 'Amara Obi is late', body: `Tue 12 Jan, 10:00 – 18:30 at Oak House. ${expectedText}` },
+    { title: 'Amara Obi is late', body: `Tue 12 Jan, 10:00 – 18:30 at Oak House\n${expectedText}` },
   ]);
 });

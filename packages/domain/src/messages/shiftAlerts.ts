@@ -24,6 +24,6 @@ export function buildShiftAlerts(
     shiftId: shift.id,
     topic: `${actionType}_alert`,
     title: `${shift.staffName} ${ALERT_TITLE_SUFFIXES[actionType]}`,
-    body: `${describeShift(shift, timezone)}. ${describeAttendance(shift)}`,
+    body: `${describeShift(shift, timezone)}\n${describeAttendance(shift)}`,
   }));
 }
