@@ -26,7 +26,7 @@ const RECENT_NOTE_COUNT = 3;
 
 function RecentNotes({ shiftId }: { shiftId: string }) {
   const navigation = useNavigation();
-  const { entries } = useNoteEntries(shiftId);
+  const { entries, notesResult } = useNoteEntries(shiftId);
   const recentEntries = entries.slice(-RECENT_NOTE_COUNT);
   return (
     <>
@@ -43,6 +43,11 @@ function RecentNotes({ shiftId }: { shiftId: string }) {
           variant="link"
           onPress={() => navigation.navigate('Notes', { shiftId })}
         />
+      )}
+      {notesResult.data === undefined && notesResult.error !== null && (
+        <Text variant="caption" tone="muted" align="center">
+          Notes you’ve already sent will show once you’re connected.
+        </Text>
       )}
       <RefusedItemList excludedClientIds={recentEntries.map(({ id }) => id)} />
     </>
