@@ -51,6 +51,9 @@ test('returns to the contact prompt from the message composer', async ({ agency,
   const prompt = phone.getByRole('dialog', 'Shift updated');
   await phone.openTab('Shifts');
   await phone.pressButton(/^Amara Obi/);
+  await phone.pressButton('View details');
+  await expect(phone.getButton('View details')).toBeHidden();
+  await phone.pressButton('Shift actions');
   await phone.pressButton('Edit shift');
   await phone.pickTime('Start', '13:00');
   await phone.pressButton('Save changes');

@@ -90,6 +90,8 @@ test('empty, loading and read-only schedule', async ({ agency, openPhone, server
   await phone.page.context().setOffline(true);
   await phone.pressButton('Next week');
   await captureScreen(phone, 'schedule-loading');
+  await phone.setState({ isOnline: false });
+  await captureScreen(phone, 'schedule-load-error');
 });
 
 test('long names and 500 staff', async ({ agency, openPhone }) => {

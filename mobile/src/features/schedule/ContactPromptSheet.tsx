@@ -25,11 +25,13 @@ function ContactList({ userIds }: { userIds: string[] }) {
   }
   return (
     <RowGroup>
-      {members.map(({ userId, name, phone }) => (
+      {members.map(({ userId, name, phone, status }) => (
         <ListRow
           key={userId}
           title={name}
-          subtitle={phone ?? 'No phone number'}
+          subtitle={
+            status === 'invited' ? 'Hasn’t joined the app yet' : (phone ?? 'No phone number')
+          }
           leading={<Avatar name={name} />}
           actions={<ContactButtons userId={userId} />}
         />

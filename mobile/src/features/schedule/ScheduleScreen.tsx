@@ -23,15 +23,27 @@ import { formatWeekName } from '../../components/formatWeekName';
 import { StaleBanner } from '../../components/QueryView';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { ShiftActionsSheet } from '../../components/ShiftActionsSheet';
+import { SiteFilterChip } from '../../components/SiteFilterChip';
+import { StaffFilterChip } from '../../components/StaffFilterChip';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useToday } from '../../data/currentAgency';
 import { useMembers } from '../../data/members';
 import { useShiftsInRange } from '../../data/shiftsInRange';
 import type { AdminTabParams, ScreenProps } from '../../routes';
-import { Card, GroupedList, IconButton, Pager, Row, Screen, Text, TitleBar } from '../../ui';
+import {
+  Card,
+  Chip,
+  ChipRow,
+  GroupedList,
+  IconButton,
+  Pager,
+  Row,
+  Screen,
+  Text,
+  TitleBar,
+} from '../../ui';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
-import { ScheduleFilterRow } from './ScheduleFilterRow';
 import { ScheduleRow } from './ScheduleRow';
 import { buildScheduleSections, EMPTY_FILTER, filterShifts } from './scheduleSections';
 import { WeekStrip } from './WeekStrip';
@@ -91,11 +103,19 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
         />
         <WeekStrip selectedDate={date} weekShifts={weekShifts} onSelect={selectDate} />
       </Card>
-      <ScheduleFilterRow
-        filter={filter}
-        onChange={setFilter}
-        onTodayPress={week.fromDate === getWeekStart(today) ? undefined : () => selectDate(today)}
-      />
+      <ChipRow>
+        <SiteFilterChip
+          siteId={filter.siteId}
+          onChange={(siteId) => setFilter({ ...filter, siteId })}
+        />
+        <StaffFilterChip
+          staffUserId={filter.staffUserId}
+          onChange={(staffUserId) => setFilter({ ...filter, staffUserId })}
+        />
+        {week.fromDate !== getWeekStart(today) && (
+          <Chip label="Back to today" onPress={() => selectDate(today)} />
+        )}
+      </ChipRow>
       {weekShifts.length > 0 && (
         <Row gap="xs" justify="space-between" canWrap style={styles.totals}>
           <ShiftTotals label={formatLocalDate(date, 'weekday')} shifts={dayShifts} />
