@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
-import { readApprovedPeriod } from './readExportLines';
+import { readApprovedPeriod } from './periodLines';
 
 export const exportPayrollSummary: AgencyHandler<'exportPayrollSummary'> = async (
   period,

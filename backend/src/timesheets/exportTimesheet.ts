@@ -1,12 +1,31 @@
-import { formatCsvFileName, formatTimesheetCsv } from '@dutymark/domain';
+import {
+  compareLines,
+  formatCsvFileName,
+  formatTimesheetCsv,
+  TIMESHEET_CSV_FIELDS,
+  type TimesheetCsvLine,
+} from '@dutymark/domain';
+import type { Query } from 'firebase-admin/firestore';
 
 import type { AgencyHandler } from '../platform/handler';
-import { readExportLines } from './readExportLines';
+import { readExportDocuments } from '../platform/readExportDocuments';
+import { buildPeriodQuery } from './periodLines';
 
-export const exportTimesheet: AgencyHandler<'exportTimesheet'> = async (request, context) => {
-  const lines = await readExportLines(context, request);
+export const exportTimesheet: AgencyHandler<'exportTimesheet'> = async (
+  { staffUserId, siteId, ...period },
+  context,
+) => {
+  let query = buildPeriodQuery(context, period);
+  if (staffUserId) {
+    query = query.where('staffUserId', '==', staffUserId);
+  }
+  if (siteId) {
+    query = query.where('siteId', '==', siteId);
+  }
+  const projection = query.select(...TIMESHEET_CSV_FIELDS) as Query<TimesheetCsvLine>;
+  const lines = await readExportDocuments(projection, period);
   return {
-    fileName: formatCsvFileName('timesheet', request),
-    csv: formatTimesheetCsv(lines, context.agency.timezone),
+    fileName: formatCsvFileName('timesheet', period),
+    csv: formatTimesheetCsv(lines.sort(compareLines), context.agency.timezone),
   };
 };

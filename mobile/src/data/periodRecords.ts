@@ -3,12 +3,7 @@ import { query, where, type CollectionReference } from 'firebase/firestore';
 
 import { useCurrentAgency } from './currentAgency';
 import { useLiveQuery } from './useLiveQuery';
-
-/** Restricts a worker's query to their own records, as the security rules require. */
-function useWorkerFilters() {
-  const { role, userId } = useCurrentAgency().member;
-  return { role, workerFilters: role === 'staff' ? [where('staffUserId', '==', userId)] : [] };
-}
+import { useWorkerFilters } from './useWorkerFilters';
 
 /** The readable documents of a worker-record collection by `workDate`. */
 export function usePeriodRecords<Document>(

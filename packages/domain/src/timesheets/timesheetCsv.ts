@@ -7,6 +7,23 @@ import { formatCsv, type CsvCell } from './formatCsv';
 import type { GroupTotals, LineTotals } from './lineTotals';
 import type { TimesheetLine } from './timesheetLine';
 
+/** The fields that `formatTimesheetCsv` reads, for a query's projection. */
+export const TIMESHEET_CSV_FIELDS = [
+  'staffName',
+  'siteName',
+  'workDate',
+  'startAt',
+  'endAt',
+  'clockInAt',
+  'clockOutAt',
+  'verifiedMin',
+  'adjustmentMin',
+  'adjustmentReason',
+  'flags',
+] as const;
+
+export type TimesheetCsvLine = Pick<TimesheetLine, (typeof TIMESHEET_CSV_FIELDS)[number]>;
+
 const TIMESHEET_HEADER = [
   'Staff',
   'Site',
@@ -31,7 +48,7 @@ function listTotalsCells({ verifiedMin, adjustmentMin, payableMin }: LineTotals)
   return [verifiedMin, adjustmentMin, payableMin, formatHoursCell(payableMin)];
 }
 
-export function formatTimesheetCsv(lines: TimesheetLine[], timezone: string): string {
+export function formatTimesheetCsv(lines: TimesheetCsvLine[], timezone: string): string {
   // Many lines share their scheduled times, and zone conversion is the slowest step of a row.
   const formatInstant = memoize((instant: number | null) =>
     instant === null ? null : getLocalDateTime(instant, timezone).replace('T', ' '),

@@ -55,8 +55,10 @@ export function isApprovable({ status, isOpen }: TimesheetLine): boolean {
   return status === 'draft' && !isOpen;
 }
 
+type SortFields = Pick<TimesheetLine, 'workDate' | 'startAt'>;
+
 /** Orders by `workDate`, then by scheduled start. */
-export function compareLines(first: TimesheetLine, second: TimesheetLine): number {
+export function compareLines(first: SortFields, second: SortFields): number {
   if (first.workDate === second.workDate) {
     return first.startAt - second.startAt;
   }
