@@ -23,6 +23,9 @@ const CASES = [
   },
 ];
 
+// With real timers, a sheet's animation frames update state outside `act`.
+jest.useFakeTimers();
+
 function openPicker({ mode, initialValue }) {
   const onChange = jest.fn();
   function ControlledField() {

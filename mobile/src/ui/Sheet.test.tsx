@@ -6,6 +6,9 @@ import { renderComponent } from '../testing/renderWithFakes';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
+// With real timers, a sheet's animation frames update state outside `act`.
+jest.useFakeTimers();
+
 function renderSheet({ isOpen }) {
   const onClose = jest.fn();
   renderComponent(
