@@ -55,6 +55,16 @@ function checkAutolinking(): void {
   console.log(`Autolinking lists all ${nativePackageNames.length} native dependencies.`);
 }
 
+/** Omits the libraries that publish their generated code. */
+function listCodegenSpecNames(): string[] {
+  return nativePackageNames.flatMap((name) => {
+    const { codegenConfig } = readJson<{
+      codegenConfig?: { name: string; includesGeneratedCode?: boolean };
+    }>(`node_modules/${name}/package.json`);
+    return codegenConfig && !codegenConfig.includesGeneratedCode ? codegenConfig.name : [];
+  });
+}
+
 function checkCodegen(platform: string): void {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'dutymark-codegen-'));
   runReactNativeScript(
@@ -67,11 +77,7 @@ function checkCodegen(platform: string): void {
   const outputPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });
   rmSync(outputDirectory, { recursive: true });
 
-  const specNames = nativePackageNames.flatMap(
-    (name) =>
-      readJson<{ codegenConfig?: { name: string } }>(`node_modules/${name}/package.json`)
-        .codegenConfig?.name ?? [],
-  );
+  const specNames = listCodegenSpecNames();
   const missingNames = specNames.filter(
     (name) => !outputPaths.some((outputPath) => outputPath.includes(name)),
   );
