@@ -79,6 +79,21 @@ test('filters by site and by status', async ({ agency, openPhone }) => {
   await expect(getGroupHeadings(phone)).toHaveText(['Late · 1']);
 });
 
+test('shows attendance reports before and after clock-in', async ({ agency, openPhone }) => {
+  const reportFields = { hasAttendanceReport: true };
+  await agency.seedShift(reportFields);
+  await agency.seedShift({
+    ...reportFields,
+    ...buildClockedInFields('08:46'),
+    staffName: 'Jon Park',
+  });
+
+  const phone = await openPhone(agency.owner);
+
+  await expect(phone.getButton(/^Amara Obi/)).toContainText('Says they’re on site');
+  await expect(phone.getButton(/^Jon Park/)).toContainText('Reported a clock problem');
+});
+
 test('shows "No shifts today." when only another day has shifts', async ({ agency, openPhone }) => {
   await seedNamedShift(agency, 'Amara Obi', '13T09:00', '13T17:00');
 

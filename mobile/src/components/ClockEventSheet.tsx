@@ -74,8 +74,8 @@ export function ClockEventSheet({
         <RecordSection key={title} title={title} fields={fields} />
       ))}
       <Text variant="caption" tone="muted">
-        Nobody can edit this record in Dutymark, and its hash shows a change made any other way.
-        Location and phone details are as the phone reported them.
+        Nobody can edit this record in Dutymark, and its hash makes it tamper-evident. Location and
+        phone details are as the phone reported them.
       </Text>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import {
   formatTimeRange,
   getDurationMin,
   isAssigned,
+  isShiftPending,
   type Shift,
   type TimeFormat,
 } from '@dutymark/domain';
@@ -56,8 +57,8 @@ function listBadges(shift: Shift, groupKey: ShiftGroupKey, now: number): BadgePr
   if (groupKey === 'clocked_in' && now > shift.endAt) {
     badges.push({ label: `${formatTimeSince(shift.endAt)} past the end`, tone: 'warning' });
   }
-  if (shift.hasAttendanceReport && shift.clockInAt === null) {
-    const label = groupKey === 'missed' ? 'Says they were on site' : 'Says they’re on site';
+  if (shift.hasAttendanceReport) {
+    const label = isShiftPending(shift, now) ? 'Says they’re on site' : 'Reported a clock problem';
     badges.push({ label, tone: 'info', icon: Hand });
   }
   return badges;

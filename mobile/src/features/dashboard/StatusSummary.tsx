@@ -76,8 +76,7 @@ const styles = StyleSheet.create({
   counts: { marginHorizontal: -spacing.xs },
   count: {
     minWidth: sizes.touchTarget,
-    paddingLeft: spacing.xs,
-    paddingRight: 2,
+    paddingHorizontal: 3,
     paddingVertical: spacing.xs,
     borderRadius: radii.small,
   },
