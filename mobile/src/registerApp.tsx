@@ -3,7 +3,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { name as appName } from '../app.json';
 import { App } from './App';
-import { HasMapsApiKeyContext } from './services/native/SiteMap';
+import { HasMapsApiKeyContext } from './services/native/HasMapsApiKeyContext';
 import type { Services } from './services/services';
 
 /** The initial props that `SceneDelegate` and `MainActivity` pass to the root component. */

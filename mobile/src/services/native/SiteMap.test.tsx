@@ -3,8 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { moveNorth } from '../../../../dev/fakes/phone/moveNorth';
+import { HasMapsApiKeyContext } from './HasMapsApiKeyContext';
 import { DARK_MAP_STYLE } from './mapStyles';
-import { HasMapsApiKeyContext, SiteMap } from './SiteMap';
+import { SiteMap } from './SiteMap';
 
 jest.mock('react-native-maps', () => ({
   __esModule: true,
