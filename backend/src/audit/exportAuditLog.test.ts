@@ -129,6 +129,17 @@ it('refuses a period of 367 days', async () => {
   });
 });
 
+it('refuses a file that would not fit in a response', async () => {
+  const { clockEvents } = fixture.collections;
+  const { id: shiftId } = await fixture.seedShift({ siteName: 'x'.repeat(800_000) });
+  const events = await seedChain(fixture, 20);
+  await Promise.all(events.map(({ id }) => clockEvents.doc(id).update({ shiftId })));
+
+  await expect(exportAuditLog({ fromDate: '2026-12-01' })).toBeRefused('export_too_large', {
+    limit: 31_000_000,
+  });
+});
+
 it('refuses a period that ends before it starts', async () => {
   await expect(exportAuditLog({ toDate: '2026-12-31' })).toBeRefused('invalid_input', {
     field: 'toDate',

@@ -4,8 +4,11 @@ import { chunk, compact, uniq } from 'es-toolkit';
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
 import { readExportDocuments } from '../platform/readExportDocuments';
+import { createRefusal } from '../platform/refusal';
 
 const SHIFT_BATCH_SIZE = 1000;
+// Cloud Functions limits a response to 32 MB. 50,000 typical rows take 29 MB.
+const MAX_CSV_BYTE_COUNT = 31_000_000;
 
 async function readShiftsById(
   { collections, firestore }: AgencyScope,
@@ -39,8 +42,11 @@ export const exportAuditLog: AgencyHandler<'exportAuditLog'> = async (
     const shift = shiftsById.get(event.shiftId);
     return { event, staffName: shift?.staffName ?? null, siteName: shift?.siteName ?? null };
   });
-  return {
-    fileName: formatCsvFileName('audit-log', period),
-    csv: formatAuditCsv(entries, timezone),
-  };
+  const csv = formatAuditCsv(entries, timezone);
+  if (Buffer.byteLength(csv) > MAX_CSV_BYTE_COUNT) {
+    throw createRefusal('export_too_large', `The export exceeds ${MAX_CSV_BYTE_COUNT} bytes.`, {
+      limit: MAX_CSV_BYTE_COUNT,
+    });
+  }
+  return { fileName: formatCsvFileName('audit-log', period), csv };
 };

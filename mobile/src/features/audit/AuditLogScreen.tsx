@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { PeriodPicker } from '../../components/PeriodPicker';
 import { QueryView } from '../../components/QueryView';
+import { StaffFilterChip } from '../../components/StaffFilterChip';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useToday } from '../../data/currentAgency';
 import { useMembers } from '../../data/members';
@@ -11,14 +12,9 @@ import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesContext';
-import { Card, ChipRow, IconButton, NavigationBar, Screen, SelectChip } from '../../ui';
+import { Card, ChipRow, IconButton, NavigationBar, Screen } from '../../ui';
 import { AuditEventList } from './AuditEventList';
 import { ChainVerificationCard } from './ChainVerificationCard';
-
-function buildMemberOption({ userId, name, status }: Membership) {
-  const description = status === 'deactivated' ? 'Deactivated' : undefined;
-  return { value: userId, label: name, description };
-}
 
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   const { share } = useServices();
@@ -39,13 +35,7 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
           <PeriodPicker period={period} onChange={setPeriod} />
         </Card>
         <ChipRow>
-          <SelectChip
-            title="Staff"
-            allLabel="All staff"
-            options={members.map(buildMemberOption)}
-            value={staffUserId}
-            onChange={setStaffUserId}
-          />
+          <StaffFilterChip staffUserId={staffUserId} onChange={setStaffUserId} />
         </ChipRow>
         <ChainVerificationCard
           key={staffUserId}
