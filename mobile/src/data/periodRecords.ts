@@ -9,16 +9,19 @@ import { useWorkerFilters } from './useWorkerFilters';
 export function usePeriodRecords<Document>(
   collection: CollectionReference<Document>,
   { fromDate, toDate }: DateRange,
+  isEnabled = true,
 ) {
   const { role, workerFilters } = useWorkerFilters();
   return useLiveQuery({
     key: ['periodRecords', collection.path, role, fromDate, toDate],
-    source: query(
-      collection,
-      ...workerFilters,
-      where('workDate', '>=', fromDate),
-      where('workDate', '<=', toDate),
-    ),
+    source: isEnabled
+      ? query(
+          collection,
+          ...workerFilters,
+          where('workDate', '>=', fromDate),
+          where('workDate', '<=', toDate),
+        )
+      : null,
   });
 }
 

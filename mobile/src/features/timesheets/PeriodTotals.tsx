@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Column, Metric, Row } from '../../ui';
 import { ValueRow } from './ValueRow';
 
-const AVERAGE_CHARACTER_WIDTH = 0.6 * textStyles.heading.fontSize;
+const AVERAGE_CHARACTER_WIDTH = 0.63 * textStyles.heading.fontSize;
 /** The screen's gutters, the card's padding and the gaps between the columns. */
 const RESERVED_WIDTH = 2 * (spacing.gutter + spacing.lg + spacing.sm);
 

@@ -1,6 +1,6 @@
-import { useMembers } from '../../data/members';
-import { useSites } from '../../data/sites';
-import { Chip, ChipRow, SegmentedPicker, SelectChip } from '../../ui';
+import { SiteFilterChip } from '../../components/SiteFilterChip';
+import { StaffFilterChip } from '../../components/StaffFilterChip';
+import { Chip, ChipRow, SegmentedPicker } from '../../ui';
 import type { LineFilter, Timesheet } from './buildTimesheet';
 import type { TimesheetView } from './timesheetViews';
 
@@ -25,9 +25,6 @@ export function TimesheetFilters({
   onViewChange,
   onFilterChange,
 }: TimesheetFiltersProps) {
-  // Every role and status is listed: a promoted or deactivated member keeps their lines.
-  const { data: members = [] } = useMembers();
-  const { data: sites = [] } = useSites();
   const { rows = [], reviewRows = [] } = timesheet ?? {};
 
   return (
@@ -43,26 +40,12 @@ export function TimesheetFilters({
             onPress={() => onViewChange(view === 'review' ? 'days' : 'review')}
           />
         )}
-        <SelectChip
-          title="Staff member"
-          allLabel="All staff"
-          options={members.map(({ userId, name, status }) => ({
-            value: userId,
-            label: name,
-            description: status === 'deactivated' ? 'Deactivated' : undefined,
-          }))}
-          value={filter.staffUserId}
+        <StaffFilterChip
+          staffUserId={filter.staffUserId}
           onChange={(staffUserId) => onFilterChange({ ...filter, staffUserId })}
         />
-        <SelectChip
-          title="Site"
-          allLabel="All sites"
-          options={sites.map(({ id, name, archived }) => ({
-            value: id,
-            label: name,
-            description: archived ? 'Archived' : undefined,
-          }))}
-          value={filter.siteId}
+        <SiteFilterChip
+          siteId={filter.siteId}
           onChange={(siteId) => onFilterChange({ ...filter, siteId })}
         />
       </ChipRow>

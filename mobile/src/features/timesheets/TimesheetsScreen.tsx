@@ -18,14 +18,14 @@ import { TimesheetFilters } from './TimesheetFilters';
 import { TimesheetLineRow } from './TimesheetLineRow';
 import { listSections, resolveView, type TimesheetView } from './timesheetViews';
 import { usePayPeriod } from './usePayPeriod';
-import { useTimesheet } from './useTimesheet';
+import { useFilteredPeriod } from './useFilteredPeriod';
 
 export function TimesheetsScreen() {
   const [period, selectPeriod] = usePayPeriod();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [selectedView, setSelectedView] = useState<TimesheetView>('review');
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const result = useTimesheet(period, filter);
+  const result = useFilteredPeriod(period, filter);
   const timesheet = result.data;
   const view = timesheet ? resolveView(selectedView, timesheet) : selectedView;
   const sections = useMemo(

@@ -7,7 +7,7 @@ import { usePendingTimeRequests, usePeriodRecords } from '../../data/periodRecor
 import type { LiveResult } from '../../data/useLiveQuery';
 import { buildTimesheet, type LineFilter, type Timesheet } from './buildTimesheet';
 
-export function useTimesheet(period: DateRange, filter: LineFilter): LiveResult<Timesheet> {
+export function useFilteredPeriod(period: DateRange, filter: LineFilter): LiveResult<Timesheet> {
   const { collections } = useCurrentAgency();
   const result = combineResults({
     lines: usePeriodRecords(collections.timesheetLines, period),
