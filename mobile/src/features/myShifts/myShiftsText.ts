@@ -25,7 +25,10 @@ export function formatGreeting(name: string, timezone: string, now: number): str
 
 /** Gives "22:00 – 06:00"; `formatEndDay` gives the end's weekday separately. */
 export function formatShiftTimes({ startAt, endAt }: Shift, timeFormat: TimeFormat): string {
-  return `${formatTime(startAt, timeFormat)} – ${formatTime(endAt, timeFormat)}`;
+  // A no-break space keeps "6:00 am" on one line.
+  return [startAt, endAt]
+    .map((instant) => formatTime(instant, timeFormat).replace(' ', '\u00A0'))
+    .join(' – ');
 }
 
 /** Gives "Ends Sat", or null if the shift ends on its `workDate`. */
