@@ -13,7 +13,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useMemo } from 'react';
 
 import { useCurrentAgency } from '../data/currentAgency';
-import { useShiftsInRange } from '../data/shiftsInRange';
+import { usePeriodRecords } from '../data/periodRecords';
 import { Avatar, Badge, IconTile, type Option } from '../ui';
 import { OFFERED_VALUE, UNASSIGNED_VALUE } from './assignmentValue';
 
@@ -62,10 +62,10 @@ export function useAssignmentOptions(
   members: Membership[] | undefined,
   isEnabled = true,
 ): AssignmentOption[] {
-  const { timeFormat } = useCurrentAgency();
+  const { collections, timeFormat } = useCurrentAgency();
   const { timezone } = timeFormat;
   const range = getAvailabilityRange({ startAt, endAt }, timezone);
-  const { data: shifts, error } = useShiftsInRange(range, isEnabled);
+  const { data: shifts, error } = usePeriodRecords(collections.shifts, range, isEnabled);
 
   return useMemo(() => {
     const candidate = { id, startAt, endAt };

@@ -27,9 +27,9 @@ import { SiteFilterChip } from '../../components/SiteFilterChip';
 import { StaffFilterChip } from '../../components/StaffFilterChip';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useSheetItem } from '../../components/useSheetItem';
-import { useToday } from '../../data/currentAgency';
+import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { useMembers } from '../../data/members';
-import { useShiftsInRange } from '../../data/shiftsInRange';
+import { usePeriodRecords } from '../../data/periodRecords';
 import type { AdminTabParams, ScreenProps } from '../../routes';
 import {
   Card,
@@ -64,10 +64,11 @@ function ShiftTotals({ label, shifts }: { label: string; shifts: Shift[] }) {
 }
 
 export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
+  const { collections } = useCurrentAgency();
   const today = useToday();
   const date = route.params?.date ?? today;
   const week = getWeekRange(date);
-  const result = useShiftsInRange(week);
+  const result = usePeriodRecords(collections.shifts, week);
   const invitedMembers = useMembers().data?.filter(({ status }) => status === 'invited');
   const invitedUserIds = new Set<string | null>(invitedMembers?.map(({ userId }) => userId));
   const [filter, setFilter] = useState(EMPTY_FILTER);

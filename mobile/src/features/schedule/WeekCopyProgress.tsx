@@ -1,7 +1,8 @@
 import { getWeekRange, type LocalDate } from '@dutymark/domain';
 import { useState } from 'react';
 
-import { useShiftsInRange } from '../../data/shiftsInRange';
+import { useCurrentAgency } from '../../data/currentAgency';
+import { usePeriodRecords } from '../../data/periodRecords';
 import { ProgressBar } from '../../ui';
 
 interface WeekCopyProgressProps {
@@ -11,7 +12,9 @@ interface WeekCopyProgressProps {
 
 /** The server commits a copy in batches, so progress is the growth of the target week. */
 export function WeekCopyProgress({ targetWeekStart, plannedCount }: WeekCopyProgressProps) {
-  const shiftCount = useShiftsInRange(getWeekRange(targetWeekStart)).data?.length;
+  const { collections } = useCurrentAgency();
+  const shiftCount = usePeriodRecords(collections.shifts, getWeekRange(targetWeekStart)).data
+    ?.length;
   const [initialCount, setInitialCount] = useState(shiftCount);
   if (initialCount === undefined && shiftCount !== undefined) {
     setInitialCount(shiftCount);
