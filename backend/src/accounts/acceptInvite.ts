@@ -17,10 +17,11 @@ import { buildUser } from './userRecords';
 
 /** The admin also holds the link, so the token alone never gives access to an existing account. */
 async function resolveInvitedAccount(
-  { auth, caller }: AccountContext,
+  context: AccountContext,
   { email, userId }: Invite,
   password: string | null | undefined,
 ): Promise<UserRecord> {
+  const { auth, caller } = context;
   const signInRefusal = createRefusal(
     'sign_in_required',
     `The caller is not signed in as the invited user "${userId}".`,
@@ -28,7 +29,7 @@ async function resolveInvitedAccount(
   const account = await findAccount(auth, { email });
   if (account === undefined && (caller === null || password)) {
     const credentials = { uid: userId, email, password: requirePassword(password) };
-    return createAccount(auth, credentials, signInRefusal);
+    return createAccount(context, credentials, signInRefusal);
   }
   if (account === undefined || !isSignedInTo(account, caller)) {
     throw signInRefusal;

@@ -5,8 +5,10 @@ import {
   type UserRecord,
 } from 'firebase-admin/auth';
 
+import type { Dependencies } from '../platform/dependencies';
 import type { Caller } from '../platform/handler';
 import { createFieldRefusal } from '../platform/refusal';
+import { releaseReservation } from '../platform/userIds';
 
 function hasErrorCode(error: unknown, codes: string[]): boolean {
   return error instanceof FirebaseAuthError && codes.includes(error.code);
@@ -29,12 +31,14 @@ export function requirePassword(password: string | null | undefined): string {
 
 /** `uid` comes from `reserveUserIds`. Throws `duplicateRefusal` if the account already exists. */
 export async function createAccount(
-  auth: Auth,
+  { auth, firestore }: Dependencies,
   credentials: { uid: string; email: string; password: string },
   duplicateRefusal: Error,
 ): Promise<UserRecord> {
   try {
-    return await auth.createUser(credentials);
+    const account = await auth.createUser(credentials);
+    await releaseReservation(firestore, credentials.email);
+    return account;
   } catch (error) {
     const isDuplicate = hasErrorCode(error, [
       'auth/uid-already-exists',

@@ -6,7 +6,6 @@ import { getAgencyCollections, getRootCollections } from '../platform/collection
 import { getDocuments, requireDocument } from '../platform/documents';
 import type { AccountContext, AccountHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
-import { hashText } from '../platform/tokens';
 import { prepareMemberRemoval } from '../team/prepareMemberRemoval';
 import { deleteAuthAccount, findAccount, isSignedInTo } from './authAccounts';
 import { prepareAgencyClosure } from './prepareAgencyClosure';
@@ -47,7 +46,7 @@ export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, c
     );
   }
 
-  const { reservedUserIds, users } = getRootCollections(firestore);
+  const { users } = getRootCollections(firestore);
   await firestore.runTransaction(async (transaction) => {
     const membershipsQuery = queryMemberships(firestore, account.uid, ['active', 'invited']);
     const writes = [];
@@ -56,8 +55,6 @@ export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, c
     }
     writes.forEach((applyWrite) => applyWrite());
     transaction.delete(users.doc(account.uid));
-    // A later account with this email gets a new id, so it does not inherit these records.
-    transaction.delete(reservedUserIds.doc(hashText(account.email ?? '')));
   });
   // The account is deleted last, so its user can repeat the call after a failure.
   await deleteAuthAccount(auth, account.uid);

@@ -50,6 +50,14 @@ it('creates the account, profile and owner membership with a normalised email', 
   expect(await fixture.readUser(uid)).toMatchObject({ authId: uid, email: EMAIL, name: 'Sam Lee' });
 });
 
+it('does not give a new account the agency of one that was deleted outside the app', async () => {
+  const { auth } = fixture.dependencies;
+  const { agencyId } = await registerAgency();
+  await auth.deleteUser((await auth.getUserByEmail(EMAIL)).uid);
+
+  expect(await registerAgency()).not.toEqual({ agencyId });
+});
+
 it('uses the user id that a pending invite reserved', async () => {
   const { userId } = await fixture.createInvite();
 

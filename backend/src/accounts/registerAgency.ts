@@ -105,6 +105,6 @@ export const registerAgency: AccountHandler<'registerAgency'> = async (request, 
   invariant(reservation, `reserveUserIds returned no entry for "${email}".`);
   const result = await createAgency(context, { ...reservation, hasAccount: false, minAuthTime: 0 });
   // The account is created last, so a retry after a failure is not refused with `email_in_use`.
-  await createAccount(auth, { uid: reservation.userId, email, password }, emailRefusal);
+  await createAccount(context, { uid: reservation.userId, email, password }, emailRefusal);
   return result;
 };

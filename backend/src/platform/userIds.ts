@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { chunk } from 'es-toolkit';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { getRootCollections } from './collections';
 import type { Dependencies } from './dependencies';
@@ -9,35 +11,47 @@ import { hashText } from './tokens';
 
 const AUTH_LOOKUP_BATCH_SIZE = 100;
 
+function getReservationReference(firestore: Firestore, email: string) {
+  return getRootCollections(firestore).reservedUserIds.doc(hashText(email));
+}
+
+async function findAccountIds(auth: Auth, emails: string[]) {
+  const lookups = await Promise.all(
+    chunk(emails, AUTH_LOOKUP_BATCH_SIZE).map((batch) =>
+      auth.getUsers(batch.map((email) => ({ email }))),
+    ),
+  );
+  return new Map(lookups.flatMap(({ users }) => users).map(({ email, uid }) => [email, uid]));
+}
+
 /**
  * Adds `userId` to each entry: the id of the account with that normalised email, or else the id
  * reserved for it. An account is always created with its reserved id, so shifts assigned before
  * an invite is accepted belong to it.
  */
-export async function reserveUserIds<Entry extends { email: string }>(
+export function reserveUserIds<Entry extends { email: string }>(
   { auth, firestore }: Pick<Dependencies, 'auth' | 'firestore'>,
   entries: Entry[],
 ): Promise<(Entry & { userId: string })[]> {
-  const lookups = await Promise.all(
-    chunk(entries, AUTH_LOOKUP_BATCH_SIZE).map((batch) =>
-      auth.getUsers(batch.map(({ email }) => ({ email }))),
-    ),
-  );
-  const accountIdsByEmail = new Map(
-    lookups.flatMap(({ users }) => users).map(({ email, uid }) => [email, uid]),
-  );
-  const { reservedUserIds } = getRootCollections(firestore);
-  const getReference = ({ email }: Entry) => reservedUserIds.doc(hashText(email));
+  const emails = entries.map(({ email }) => email);
+  const references = emails.map((email) => getReservationReference(firestore, email));
 
   return firestore.runTransaction(async (transaction) => {
-    const reservations = await readDocuments(transaction, entries.map(getReference));
+    // A reservation is released after its account exists, so this order always finds one of them.
+    const reservations = await readDocuments(transaction, references);
+    const accountIdsByEmail = await findAccountIds(auth, emails);
     return entries.map((entry, index) => {
       const existingUserId = accountIdsByEmail.get(entry.email) ?? reservations[index]?.userId;
       const userId = existingUserId ?? randomUUID();
       if (existingUserId === undefined) {
-        transaction.set(getReference(entry), { userId });
+        transaction.set(getReservationReference(firestore, entry.email), { userId });
       }
       return { ...entry, userId };
     });
   });
+}
+
+/** Call once the account exists, so that a later account with `email` cannot inherit its id. */
+export async function releaseReservation(firestore: Firestore, email: string): Promise<void> {
+  await getReservationReference(firestore, email).delete();
 }
