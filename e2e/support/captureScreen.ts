@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { enlargeText, listClippedTexts } from './largeText';
+
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const RENDER_DELAY_MS = 250;
 
@@ -25,7 +27,7 @@ function listAccessibilityViolations() {
 
 /**
  * Checks the accessibility of the current screen and saves it in light and dark as
- * `screenshots/<variant>/<name>.png`. `hasSmallVariant` adds one at 320×568.
+ * `screenshots/<variant>/<name>.png`. `hasSmallVariant` adds one at 200% text and one at 320×568.
  */
 export async function captureScreen({ page }, name, { hasSmallVariant = false } = {}) {
   async function saveVariant(variant) {
@@ -40,6 +42,13 @@ export async function captureScreen({ page }, name, { hasSmallVariant = false } 
   await page.emulateMedia({ colorScheme: 'dark' });
   await saveVariant('dark');
   await page.emulateMedia({ colorScheme: 'light' });
+
+  const restoreText = await page.evaluateHandle(enlargeText);
+  if (hasSmallVariant) {
+    await saveVariant('large-text');
+  }
+  expect.soft(await page.evaluate(listClippedTexts), `200% text of ${name}`).toEqual([]);
+  await restoreText.evaluate((restore) => restore());
 
   if (hasSmallVariant) {
     const viewport = page.viewportSize();

@@ -1,0 +1,34 @@
+// These functions run in the page. A browser has no text size setting, so they imitate one.
+
+/** Scales text as a 200% system setting does, and returns the function that restores it. */
+export function enlargeText() {
+  // The limits of ui/Text, by font size.
+  const maxScales = { 11: 1.2, 28: 1.4, 32: 1.3, 48: 1.1 };
+  const elements = document.querySelectorAll(
+    ':is(div[dir="auto"], [role="heading"], input, textarea):not([aria-hidden="true"] *)',
+  );
+  const animations = [...elements].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const scale = maxScales[parseFloat(fontSize)] ?? 2;
+    const scaledStyle = {
+      fontSize: `${parseFloat(fontSize) * scale}px`,
+      lineHeight: lineHeight === 'normal' ? lineHeight : `${parseFloat(lineHeight) * scale}px`,
+    };
+    // A finished animation overrides the style without changing what React has set.
+    return element.animate(scaledStyle, { fill: 'forwards' });
+  });
+  return () => animations.forEach((animation) => animation.cancel());
+}
+
+/** Returns each text that is taller than its parent, which means that the parent's height is fixed. */
+export function listClippedTexts() {
+  return [
+    ...document.querySelectorAll(
+      ':is(div[dir="auto"], [role="heading"]):not([aria-hidden="true"] *)',
+    ),
+  ]
+    .filter(
+      (text) => text.checkVisibility() && text.offsetHeight > text.parentElement.offsetHeight + 1,
+    )
+    .map((text) => text.textContent);
+}
