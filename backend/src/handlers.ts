@@ -10,7 +10,7 @@ import * as sites from './sites';
 import * as team from './team';
 import * as timesheets from './timesheets';
 
-export const accountHandlers: AccountHandlers = accounts;
+export const accountHandlers: AccountHandlers = { ...accounts };
 
 export const agencyHandlers: AgencyHandlers = {
   ...audit,

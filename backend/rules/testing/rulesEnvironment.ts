@@ -19,7 +19,7 @@ const USER_IDS = {
   admin: 'admin',
 };
 
-export const ACTORS = Object.keys(USER_IDS);
+const ACTORS = Object.keys(USER_IDS);
 
 function buildMembershipEntry(agencyPath, userId, role, status) {
   return [

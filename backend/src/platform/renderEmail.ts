@@ -4,7 +4,7 @@ import { escape as escapeHtml } from 'es-toolkit';
 import type { Email } from './dependencies';
 
 /** Every value is plain text; `renderEmail` escapes it. */
-export interface EmailContent {
+interface EmailContent {
   to: string;
   subject: string;
   heading: string;
