@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { CrashScreen } from './components/CrashScreen';
 import { useConnectivitySync } from './data/useConnectivitySync';
+import { useForegroundSync } from './data/useForegroundSync';
 import { useIncomingLinks } from './data/useIncomingLinks';
 import { UserQueryProvider } from './data/UserQueryProvider';
 import { useSessionSync } from './data/useSessionSync';
@@ -19,6 +20,7 @@ export function App({ services }: { services: Services }) {
   const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const { isRestored, userId } = useSessionStore();
   useConnectivitySync(services);
+  useForegroundSync(services);
   useSessionSync(services);
   useIncomingLinks(services);
 

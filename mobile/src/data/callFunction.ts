@@ -11,7 +11,7 @@ import {
 import { httpsCallable, type Functions } from 'firebase/functions';
 
 import { useConnectivityStore } from '../store/connectivity';
-import { AppError } from './errors';
+import { AppError, OFFLINE_ERROR } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 const LONG_REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -28,7 +28,7 @@ export function sendRequest<Result>(
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Result> {
   if (!useConnectivityStore.getState().isOnline) {
-    return Promise.reject(new AppError('offline', 'The device has no network connection.'));
+    return Promise.reject(OFFLINE_ERROR);
   }
   let timer: ReturnType<typeof setTimeout>;
   const timeout = new Promise<never>((_, reject) => {

@@ -25,6 +25,8 @@ export class AppError extends Error {
   }
 }
 
+export const OFFLINE_ERROR = new AppError('offline', 'The device has no network connection.');
+
 const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
   'auth/invalid-credential': 'invalid_credentials',
   'auth/user-not-found': 'invalid_credentials',

@@ -1,12 +1,11 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { Services } from '../services/services';
 import { useConnectivityStore } from '../store/connectivity';
 
-/** Passes connectivity and foreground changes to the store, React Query and Firestore. */
+/** Passes connectivity changes to the store, React Query and Firestore. */
 export function useConnectivitySync({ connectivity, firebase }: Services): void {
   useEffect(
     () =>
@@ -21,11 +20,4 @@ export function useConnectivitySync({ connectivity, firebase }: Services): void 
       }),
     [connectivity, firebase],
   );
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
-    );
-    return () => subscription.remove();
-  }, []);
 }

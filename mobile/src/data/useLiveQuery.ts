@@ -5,14 +5,13 @@ import {
   refEqual,
   type DocumentReference,
   type Query,
-  type SnapshotMetadata,
 } from 'firebase/firestore';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
 import { useIsOnline } from '../store/connectivity';
-import { REQUEST_TIMEOUT_MS } from './callFunction';
-import { AppError } from './errors';
+import { OFFLINE_ERROR } from './errors';
 import { PERSISTED_KEY_PREFIX } from './queryCache';
+import { superviseListener, type SnapshotHandler } from './superviseListener';
 
 export interface LiveResult<Data> {
   /** The last result that the server confirmed; undefined before the first. */
@@ -36,12 +35,6 @@ interface LiveQueryOptions<Source> {
 
 type LiveSource = Query<unknown> | DocumentReference<unknown>;
 
-const OFFLINE_ERROR = new AppError('offline', 'The device has no network connection.');
-const TIMEOUT_ERROR = new AppError(
-  'unreachable',
-  `No server snapshot for ${REQUEST_TIMEOUT_MS} ms.`,
-);
-
 function isSameSource(first: LiveSource | null, second: LiveSource | null): boolean {
   if (first === null || second === null) {
     return first === second;
@@ -63,7 +56,7 @@ function useStableSource(source: LiveSource | null): LiveSource | null {
 
 function listenToSource(
   source: LiveSource,
-  onData: (data: unknown, metadata: SnapshotMetadata) => void,
+  onData: SnapshotHandler,
   onError: (error: Error) => void,
 ): () => void {
   const options = { includeMetadataChanges: true };
@@ -113,34 +106,16 @@ export function useLiveQuery({
       return;
     }
     const listenerKey = getQueryKey();
-    const startTimeout = () =>
-      setTimeout(() => setListenerError(TIMEOUT_ERROR), REQUEST_TIMEOUT_MS);
-    let timer = startTimeout();
-    let isSynchronized = false;
-
-    const unsubscribe = listenToSource(
-      stableSource,
-      (snapshotData, { fromCache }) => {
-        // A cached snapshot can be empty or partial, so only server snapshots are stored.
-        if (!fromCache) {
-          clearTimeout(timer);
-          setListenerError(null);
-          queryClient.setQueryData(listenerKey, snapshotData);
-        } else if (isSynchronized) {
-          timer = startTimeout();
-          // The stored data was current until this moment; this updates only its timestamp.
-          queryClient.setQueryData(listenerKey, (storedData: unknown) => storedData);
-        }
-        isSynchronized = !fromCache;
-      },
-      (error) => {
-        clearTimeout(timer);
-        setListenerError(error);
-      },
-    );
+    const stopListener = superviseListener({
+      startListener: (onData, onError) => listenToSource(stableSource, onData, onError),
+      hasStoredData: () => queryClient.getQueryData(listenerKey) !== undefined,
+      onServerData: (serverData) => queryClient.setQueryData(listenerKey, serverData),
+      // Writing the same data updates only `dataUpdatedAt`.
+      onLiveEnd: () => queryClient.setQueryData(listenerKey, (storedData: unknown) => storedData),
+      onErrorChange: setListenerError,
+    });
     return () => {
-      clearTimeout(timer);
-      unsubscribe();
+      stopListener();
       setListenerError(null);
     };
   }, [attemptCount, queryClient, queryHash, stableSource]);
