@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
@@ -8,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { StackParams } from '../routes';
 import { useServices } from '../services/ServicesContext';
-import { useTheme } from '../ui';
+import { SheetHost, useTheme } from '../ui';
 
 export const Stack = createNativeStackNavigator<StackParams>();
 
@@ -43,10 +42,10 @@ export function StackFrame({ children, backgroundTasks }: StackFrameProps) {
 
   return (
     <NavigationContainer theme={theme} onReady={handleReady}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
         {isReady && backgroundTasks}
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -5,7 +5,7 @@ export interface Toast {
   type: 'success' | 'error';
 }
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   /** States the consequence. */
   message: string;

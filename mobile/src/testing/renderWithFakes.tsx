@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { deleteApp, getApps } from 'firebase/app';
@@ -13,6 +12,7 @@ import { createFirebaseClient } from '../data/createFirebaseClient';
 import { dateTimePickerService } from '../services/native/dateTimePickerService';
 import { GeofenceDiagram } from '../services/native/GeofenceDiagram';
 import { ServicesContext } from '../services/ServicesContext';
+import { SheetHost } from '../ui/SheetHost';
 import { createMemoryStorage } from './createMemoryStorage';
 import { renderWithTextCheck } from './renderWithTextCheck';
 
@@ -54,7 +54,7 @@ export function renderComponent(element) {
   return renderWithFakes((services) => (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
-        <BottomSheetModalProvider>{element}</BottomSheetModalProvider>
+        <SheetHost>{element}</SheetHost>
       </GestureHandlerRootView>
     </ServicesContext>
   ));

@@ -1,5 +1,6 @@
 import { radii, spacing } from '@dutymark/theme';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { resolveConfirmation, useOverlayStore } from '../store/overlays';
 import { Button } from './Button';
@@ -12,6 +13,13 @@ import { useTheme } from './useTheme';
 export function ConfirmationHost() {
   const { colors } = useTheme();
   const confirmation = useOverlayStore((state) => state.confirmation);
+
+  useEffect(() => {
+    if (confirmation !== null) {
+      Keyboard.dismiss();
+    }
+  }, [confirmation]);
+
   if (confirmation === null) {
     return null;
   }
@@ -22,13 +30,15 @@ export function ConfirmationHost() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS cannot present a share sheet or another dialog while this one animates out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={() => resolveConfirmation(false)}
     >
       <ScrollView
         style={{ backgroundColor: colors.backdrop }}
         contentContainerStyle={styles.backdrop}
         alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
       >
         <Card role="alertdialog" aria-label={title} gap="xl" style={styles.dialog}>
           <Column gap="sm">

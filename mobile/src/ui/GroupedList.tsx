@@ -1,7 +1,8 @@
 import { radii, spacing } from '@dutymark/theme';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SectionHeading } from './SectionHeading';
 import { Separator } from './Separator';
@@ -50,6 +51,11 @@ function listCells<Item extends { id: string }>({
     : [{ type: 'heading', key, title, detail }, ...rows];
 }
 
+/** Keeps a text field in the list's header above the keyboard. */
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xxl} />;
+}
+
 /** A screen's virtualized body: sections of rows, each drawn as a card. */
 export function GroupedList<Item extends { id: string }>({
   sections,
@@ -90,6 +96,7 @@ export function GroupedList<Item extends { id: string }>({
     <FlashList
       data={cells}
       renderItem={renderCell}
+      renderScrollComponent={renderScrollView}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : undefined}

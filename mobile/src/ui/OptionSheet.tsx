@@ -121,6 +121,7 @@ export function OptionSheet<Value extends string | number | null>({
         role="dialog"
         aria-modal
         aria-label={headingProps.title}
+        onAccessibilityEscape={headingProps.onClose}
         gap="md"
         isFlexible
         style={styles.content}

@@ -51,6 +51,7 @@ export function Sheet({
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={modalProps.onClose}
           gap="md"
           style={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom + spacing.md }}
         >

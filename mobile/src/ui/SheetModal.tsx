@@ -5,10 +5,19 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerOpenSheet } from './SheetHost';
 import { useTheme } from './useTheme';
 
 export const IsInSheetContext = createContext(false);
@@ -38,8 +47,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/** A declarative `BottomSheetModal` that Android's back button closes. */
-export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps) {
+function SheetPresentation({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
@@ -59,15 +67,16 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
     Keyboard.dismiss();
     modal?.present();
     isPresentedRef.current = true;
+    const unregisterSheet = registerOpenSheet();
     const backSubscription =
       Platform.OS === 'android'
         ? BackHandler.addEventListener('hardwareBackPress', () => handleCloseRequest())
         : null;
     const unsubscribeFromBlur = navigation?.addListener('blur', () => handleCloseRequest());
     return () => {
+      unregisterSheet();
       backSubscription?.remove();
       unsubscribeFromBlur?.();
-      // Dismissing a modal that a gesture already dismissed blocks its next `present`.
       if (isPresentedRef.current) {
         isPresentedRef.current = false;
         Keyboard.dismiss();
@@ -83,6 +92,13 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
     }
   }
 
+  // The library ignores a `dismiss` that precedes the sheet's first layout, and opens the sheet.
+  function dismissIfClosed(snapIndex: number): void {
+    if (snapIndex >= 0 && !isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -90,6 +106,7 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      onChange={dismissIfClosed}
       onDismiss={handleDismiss}
       stackBehavior="push"
       enableDynamicSizing={!isFullHeight}
@@ -104,4 +121,16 @@ export function SheetModal({ isOpen, onClose, isFullHeight = false, children }: 
       <IsInSheetContext value>{children}</IsInSheetContext>
     </BottomSheetModal>
   );
+}
+
+/** A declarative `BottomSheetModal` that Android's back button closes. */
+export function SheetModal(props: SheetModalProps) {
+  const [wasOpen, setWasOpen] = useState(props.isOpen);
+  const [openingCount, setOpeningCount] = useState(0);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    setOpeningCount(props.isOpen ? openingCount + 1 : openingCount);
+  }
+  // A modal ignores `present` until its dismissal completes, so each opening mounts a new one.
+  return <SheetPresentation key={openingCount} {...props} />;
 }

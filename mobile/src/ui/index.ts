@@ -30,6 +30,7 @@ export * from './SelectChip';
 export * from './SelectField';
 export * from './Separator';
 export * from './Sheet';
+export * from './SheetHost';
 export * from './Skeleton';
 export * from './SwitchRow';
 export * from './Text';
