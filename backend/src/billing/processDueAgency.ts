@@ -9,7 +9,7 @@ import type { QueuedMessage } from '../messages/writeMessage';
 import { requireDocument } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
 import { commitWithMessages } from '../platform/transactions';
-import { listActiveAdmins } from '../team/listActiveAdmins';
+import { listActiveMembers } from '../team/memberQueries';
 import { getAgencyReference } from '../team/references';
 
 /**
@@ -19,7 +19,7 @@ import { getAgencyReference } from '../team/references';
  */
 export async function processDueAgency(scope: AgencyScope): Promise<QueuedMessage[]> {
   const { now } = scope;
-  const admins = await listActiveAdmins(scope);
+  const admins = await listActiveMembers(scope, 'admin');
 
   const { messages } = await commitWithMessages(scope, async (transaction, queueMessage) => {
     const agencyReference = getAgencyReference(scope);

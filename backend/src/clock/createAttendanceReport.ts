@@ -14,7 +14,7 @@ import { readDocuments, requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transactions';
-import { queueAdminAlerts } from '../shifts/queueAdminAlerts';
+import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { writeShiftChanges } from '../shifts/writeShiftChanges';
 import { listUnrejectedReports } from './listUnrejectedReports';
 import { requireAttendance } from './requireAttendance';

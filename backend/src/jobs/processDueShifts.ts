@@ -5,7 +5,7 @@ import type { QueuedMessage } from '../messages/writeMessage';
 import { readDocuments } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
 import { commitWithMessages } from '../platform/transactions';
-import { listActiveAdmins } from '../team/listActiveAdmins';
+import { listActiveMembers } from '../team/memberQueries';
 import { applyDueAction, getDueAction, type ShiftJobScope } from './applyDueAction';
 import { attemptStep } from './attemptStep';
 
@@ -40,7 +40,7 @@ export async function processDueShifts(
   agencyScope: AgencyScope,
   dueShifts: Shift[],
 ): Promise<QueuedMessage[]> {
-  const admins = await listActiveAdmins(agencyScope);
+  const admins = await listActiveMembers(agencyScope, 'admin');
   const scope = { ...agencyScope, adminUserIds: admins.map(({ userId }) => userId) };
   // An auto clock-out reads before it writes, so it cannot share a transaction.
   const [autoClockOutShifts, batchableShifts] = partition(

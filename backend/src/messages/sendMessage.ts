@@ -12,6 +12,7 @@ import { getDocuments, readDocuments, requireDocument } from '../platform/docume
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runIdempotentTransaction } from '../platform/transactions';
+import { listActiveMembers } from '../team/memberQueries';
 
 async function listSiteMembers(
   { agency, collections, firestore, now }: AgencyScope,
@@ -45,9 +46,7 @@ async function listAudienceMembers(
     case 'site':
       return listSiteMembers(scope, announcement.siteId);
     case 'all_staff':
-      return getDocuments(
-        await memberships.where('role', '==', 'staff').where('status', '==', 'active').get(),
-      );
+      return listActiveMembers(scope, 'staff');
   }
 }
 

@@ -4,7 +4,7 @@ import { requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transactions';
-import { queueAdminAlerts } from './queueAdminAlerts';
+import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { assertNoOverlap, resolveAssignment } from './shiftPreconditions';
 import { writeShiftChanges } from './writeShiftChanges';
 

@@ -16,6 +16,7 @@ import { getDocuments, readDocuments } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
 import { hashText } from '../platform/tokens';
 import { runTransaction } from '../platform/transactions';
+import { querySchedulableMembers } from '../team/memberQueries';
 import { buildOverlapQuery } from './shiftQueries';
 import { writeScheduleChanges } from './writeScheduleChanges';
 
@@ -38,8 +39,8 @@ async function readCopyInput(
       .where('workDate', '<=', addDays(sourceWeekStart, 6))
       .get(),
     buildOverlapQuery(scope, targetInterval).get(),
-    collections.memberships.where('role', '==', 'staff').get(),
-    collections.sites.get(),
+    querySchedulableMembers(collections).get(),
+    collections.sites.where('archived', '==', false).get(),
   ]);
   return {
     sourceWeekStart,

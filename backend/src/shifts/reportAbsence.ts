@@ -4,7 +4,7 @@ import { describeShift } from '@dutymark/domain';
 
 import type { AgencyHandler } from '../platform/handler';
 import { runTransaction } from '../platform/transactions';
-import { queueAdminAlerts } from './queueAdminAlerts';
+import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { requireOwnPendingShift } from './requireOwnPendingShift';
 import { writeShiftChanges } from './writeShiftChanges';
 

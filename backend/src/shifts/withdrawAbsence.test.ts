@@ -1,3 +1,5 @@
+import { TEST_NOW } from '@dutymark/domain/testing';
+
 import { createTestAgency } from '../testing/createTestAgency';
 
 let fixture;
@@ -17,6 +19,17 @@ it('clears hasAbsenceReport and alerts the admins once for concurrent repeats', 
   expect(await fixture.readDocument('shifts', shift.id)).toMatchObject({ hasAbsenceReport: false });
   expect(await fixture.readCollection('messages')).toMatchObject([
     { toUserId: fixture.owner.userId, title: 'Amara Obi can make it after all' },
+  ]);
+});
+
+it('sets withdrawnAt on the report', async () => {
+  shift = await fixture.seedShift();
+  await fixture.callAs(fixture.worker, 'reportAbsence', { shiftId: shift.id, reason: 'No bus' });
+
+  await withdrawAbsence();
+
+  expect(await fixture.readCollection('attendanceReports')).toMatchObject([
+    { reason: 'No bus', withdrawnAt: TEST_NOW },
   ]);
 });
 

@@ -12,15 +12,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { markShiftMissed } from '../clock/markShiftMissed';
 import type { AgencyScope } from '../platform/handler';
 import type { QueueMessage } from '../platform/transactions';
+import { listActiveMembers } from '../team/memberQueries';
 import { writeShiftChanges } from './writeShiftChanges';
-
-async function listActiveStaffIds({ collections }: AgencyScope): Promise<string[]> {
-  const query = collections.memberships
-    .where('role', '==', 'staff')
-    .where('status', '==', 'active');
-  const snapshot = await query.select().get();
-  return snapshot.docs.map(({ id }) => id);
-}
 
 /** Stores an admin's `changes`, which are in time order, and sends each worker one message. */
 export async function writeScheduleChanges(
@@ -46,7 +39,7 @@ export async function writeScheduleChanges(
   const offerMessage = buildShiftOfferMessage(changes, agency.timezone);
   if (offerMessage !== null) {
     const notifiedUserIds = new Set(changeMessages.map(({ toUserId }) => toUserId));
-    for (const toUserId of await listActiveStaffIds(scope)) {
+    for (const { userId: toUserId } of await listActiveMembers(scope, 'staff')) {
       if (!notifiedUserIds.has(toUserId)) {
         queueMessage({ ...offerMessage, toUserId });
       }

@@ -5,20 +5,19 @@ import type { AgencyCollections } from '../platform/collections';
 import { requireDocument } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
+import { querySchedulableMembers } from './memberQueries';
 import { getAgencyReference } from './references';
 
 // Transactions are serializable, so the count conflicts with any concurrent change to a seat.
 async function assertSeatLimit(
   transaction: Transaction,
-  { memberships }: AgencyCollections,
+  collections: AgencyCollections,
   { seatLimit, addedSeatCount }: { seatLimit: number | null; addedSeatCount: number },
 ): Promise<void> {
   if (seatLimit === null) {
     return;
   }
-  const usedSeats = memberships
-    .where('role', '==', 'staff')
-    .where('status', 'in', ['active', 'invited']);
+  const usedSeats = querySchedulableMembers(collections);
   const seatCount = (await transaction.get(usedSeats.count())).data().count + addedSeatCount;
   if (!isWithinSeatLimit(seatCount, seatLimit)) {
     throw createRefusal(

@@ -8,7 +8,7 @@ import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runIdempotentTransaction } from '../platform/transactions';
-import { queueAdminAlerts } from '../shifts/queueAdminAlerts';
+import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { buildTimeRequestAlert } from './timesheetMessages';
 
 export const createTimeRequest: AgencyHandler<'createTimeRequest'> = (

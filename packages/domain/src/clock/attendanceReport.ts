@@ -42,4 +42,6 @@ export interface AttendanceReport {
   distanceM: number | null;
   createdAt: number;
   rejection: { reason: string; authorName: string; rejectedAt: number } | null;
+  /** Set when the worker withdraws an `absence` report. */
+  withdrawnAt?: number;
 }

@@ -1,14 +1,14 @@
-import type { MessageDraft } from '../messages/writeMessage';
+import type { MessageDraft } from './writeMessage';
 import type { AgencyScope } from '../platform/handler';
 import type { QueueMessage } from '../platform/transactions';
-import { listActiveAdmins } from '../team/listActiveAdmins';
+import { listActiveMembers } from '../team/memberQueries';
 
 export async function queueAdminAlerts(
   queueMessage: QueueMessage,
   scope: AgencyScope,
   content: Omit<MessageDraft, 'toUserId'>,
 ): Promise<void> {
-  for (const admin of await listActiveAdmins(scope)) {
+  for (const admin of await listActiveMembers(scope, 'admin')) {
     queueMessage({ ...content, toUserId: admin.userId });
   }
 }
