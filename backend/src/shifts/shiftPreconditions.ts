@@ -3,6 +3,7 @@
 import {
   findOverlappingShift,
   formatLocalDate,
+  getClockInOpensAt,
   getEnclosingInterval,
   getShiftStatus,
   isAssigned,
@@ -64,6 +65,16 @@ export function assertShiftUnlocked(shift: Shift, now: number): void {
   assertShiftPending(shift, now);
   if (isShiftLocked(shift, now)) {
     throw createRefusal('shift_locked', `Shift "${shift.id}" has an attendance report.`);
+  }
+}
+
+/** Moving a reported shift to the future would leave the reported work without a timesheet line. */
+export function assertReportedShiftNotPostponed(shift: Shift, now: number): void {
+  if (shift.hasAttendanceReport && now < getClockInOpensAt(shift)) {
+    throw createFieldRefusal(
+      'localStart',
+      'The worker says they’re on site now. Reject their report before moving this shift later.',
+    );
   }
 }
 

@@ -127,6 +127,22 @@ it('refuses to reassign a shift with an attendance report', async () => {
   await expect(fixture.updateShift(id, reassignment)).toBeRefused('shift_locked');
 });
 
+it('refuses to postpone a shift with an attendance report', async () => {
+  const { id } = await fixture.seedShift({ hasAttendanceReport: true });
+
+  await expect(fixture.updateShift(id, { times: buildTimes('2027-01-13') })).toBeRefused(
+    'invalid_input',
+    { field: 'localStart' },
+  );
+});
+
+it('extends a shift with an attendance report', async () => {
+  const { id } = await fixture.seedShift({ hasAttendanceReport: true });
+  const times = buildTimes('2027-01-12', '09:00', '20:00');
+
+  expect(await fixture.updateShift(id, { times })).toMatchObject({ changedCount: 1 });
+});
+
 describe('an unassigned shift that has ended', () => {
   let shift;
   beforeEach(async () => {

@@ -11,6 +11,7 @@ import type { AgencyHandler } from '../platform/handler';
 import { runIdempotentTransaction } from '../platform/transactions';
 import {
   assertNoOverlap,
+  assertReportedShiftNotPostponed,
   assertShiftPending,
   assertShiftUnlocked,
   assertValidShifts,
@@ -50,6 +51,7 @@ export const updateShift: AgencyHandler<'updateShift'> = (request, context) =>
       if (current.staffUserId !== previous.staffUserId) {
         assertShiftUnlocked(previous, now);
       }
+      assertReportedShiftNotPostponed(current, now);
       // An unassigned shift that has ended does not prevent its site from being archived.
       if (previous.endAt <= now && now < current.endAt) {
         await requireActiveSite(transaction, context, current.siteId);
