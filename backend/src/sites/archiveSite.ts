@@ -1,18 +1,19 @@
-import { PENDING_STATUSES } from '@dutymark/domain';
-
 import { requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transactions';
+import { queryPendingShifts } from './queryPendingShifts';
 
 export const archiveSite: AgencyHandler<'archiveSite'> = ({ siteId }, context) =>
   runTransaction(context, async (transaction) => {
-    const { collections, now } = context;
+    const { collections } = context;
     const siteReference = collections.sites.doc(siteId);
-    const siteShifts = collections.shifts.where('siteId', '==', siteId).limit(1);
+    const activeShiftsQuery = collections.shifts
+      .where('siteId', '==', siteId)
+      .where('status', '==', 'clocked_in');
     const [pendingShifts, activeShifts] = await Promise.all([
-      transaction.get(siteShifts.where('status', 'in', PENDING_STATUSES).where('endAt', '>', now)),
-      transaction.get(siteShifts.where('status', '==', 'clocked_in')),
+      transaction.get(queryPendingShifts(context, siteId).limit(1)),
+      transaction.get(activeShiftsQuery.limit(1)),
       requireDocument(transaction, siteReference),
     ]);
     if (!pendingShifts.empty || !activeShifts.empty) {

@@ -49,6 +49,15 @@ it('renames the site on its scheduled shifts', async () => {
   });
 });
 
+it('renames the site on more shifts than fit in one page', async () => {
+  await Promise.all(Array.from({ length: 201 }, () => fixture.seedShift()));
+
+  await saveSite({ siteId: fixture.site.id });
+
+  const shifts = await fixture.readCollection('shifts');
+  expect(shifts.map(({ siteName }) => siteName)).toEqual(Array(201).fill('Elm Lodge'));
+});
+
 it('keeps the site name on a completed shift', async () => {
   const shift = await fixture.seedShift({ status: 'completed' });
 
