@@ -1,4 +1,5 @@
 import { TEST_NOW } from '@dutymark/domain/testing';
+import { delay } from 'es-toolkit';
 
 import { createTestAgency } from '../testing/createTestAgency';
 
@@ -53,12 +54,26 @@ it.each(['active', 'pending'])(
     await seedAgency();
     billingRequest.mockResolvedValue(outcome);
 
-    await Promise.allSettled([startSubscription(), startSubscription()]);
+    await Promise.all([startSubscription(), startSubscription()]);
     await startSubscription();
 
     expect(billingRequest).toHaveBeenCalledTimes(1);
   },
 );
+
+it('accepts a repeat that arrives while the billing service processes the first call', async () => {
+  await seedAgency();
+  let repeatedCall;
+  billingRequest.mockImplementationOnce(async () => {
+    repeatedCall = startSubscription();
+    await Promise.race([repeatedCall, delay(1000)]);
+    return 'active';
+  });
+
+  await startSubscription();
+
+  await expect(repeatedCall).resolves.toEqual({ isPending: false });
+});
 
 it.each([
   ['refuses', () => Promise.resolve('refused')],

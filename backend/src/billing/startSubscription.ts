@@ -1,10 +1,13 @@
 import {
   applyPlan,
   hasSubscribedToTier,
+  REFUSAL_CODES,
   reviseAgency,
   type Agency,
   type PlanTier,
 } from '@dutymark/domain';
+import { retry } from 'es-toolkit';
+import { HttpsError } from 'firebase-functions/https';
 
 import { requireDocument } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
@@ -16,6 +19,7 @@ import { awaitBillingResponse, BILLING_TIMEOUT_MS } from './awaitBillingResponse
 import type { SubscriptionOutcome } from './billingService';
 
 const PLAN_LOCK_DURATION_MS = 3 * BILLING_TIMEOUT_MS;
+const LOCK_POLL_INTERVAL_MS = 500;
 
 /**
  * A transaction can be retried, so it cannot call the billing service. The lock excludes a second
@@ -43,6 +47,16 @@ function acquirePlanLock(
   });
 }
 
+/** A concurrent call holds the lock for at most about `BILLING_TIMEOUT_MS`. */
+function waitForPlanLock(scope: AgencyScope, tier: PlanTier) {
+  return retry(() => acquirePlanLock(scope, tier), {
+    delay: LOCK_POLL_INTERVAL_MS,
+    retries: BILLING_TIMEOUT_MS / LOCK_POLL_INTERVAL_MS,
+    shouldRetry: (error) =>
+      error instanceof HttpsError && error.code === REFUSAL_CODES.write_conflict,
+  });
+}
+
 function releasePlanLock(
   scope: AgencyScope,
   tier: PlanTier,
@@ -60,7 +74,7 @@ function releasePlanLock(
 }
 
 export const startSubscription: AgencyHandler<'startSubscription'> = async ({ tier }, context) => {
-  const { agency, isAcquired } = await acquirePlanLock(context, tier);
+  const { agency, isAcquired } = await waitForPlanLock(context, tier);
   if (!isAcquired) {
     return { isPending: agency.requestedTier !== null };
   }
