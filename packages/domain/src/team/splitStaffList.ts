@@ -2,6 +2,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import { removeInvisibleCharacters } from '../contract/fields';
+import { LIMITS } from '../contract/limits';
 import { hasAtSign, isHeaderCell } from './staffListColumns';
 
 export interface TableRow {
@@ -10,7 +11,7 @@ export interface TableRow {
   cells: string[];
 }
 
-const DELIMITERS = ['\t', ';', ',', '|'];
+const DELIMITERS = ['\t', ';', ',', '|'] as const;
 const SEPARATOR_PATTERN = /[\s;,|]/;
 // Text from a chat or a document can contain code fences and table rules.
 const DECORATION_PATTERN = /^(```\w*|[-=_:]*)$/;
@@ -38,13 +39,18 @@ function scoreCell(cell: string): number {
 }
 
 /**
- * Returns the non-empty rows of `text`, split by the delimiter that isolates the most emails and
- * headers. Papa's own guess compares column counts, which a title line defeats.
+ * Returns the delimiter that isolates the most emails and headers. Papa's own guess compares column
+ * counts, which a title line defeats.
  */
+function selectDelimiter(text: string): string {
+  const sample = text.trimStart().split('\n', LIMITS.importRowCount).join('\n');
+  return maxBy(DELIMITERS, (delimiter) => sumBy(splitRows(sample, delimiter).flat(), scoreCell));
+}
+
+/** Returns the non-empty rows of `text`. */
 export function splitStaffList(text: string): TableRow[] {
   const normalizedText = removeInvisibleCharacters(text).replace(/\r\n?|[\u2028\u2029]/g, '\n');
-  const tables = DELIMITERS.map((delimiter) => splitRows(normalizedText, delimiter));
-  const table = maxBy(tables, (candidate) => sumBy(candidate.flat(), scoreCell)) ?? [];
+  const table = splitRows(normalizedText, selectDelimiter(normalizedText));
 
   const rows: TableRow[] = [];
   let lineNumber = 1;

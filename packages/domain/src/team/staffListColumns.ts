@@ -1,7 +1,7 @@
 import { countBy, maxBy } from 'es-toolkit';
 
 /** Column indexes; -1 means that the list has no such column. */
-export interface StaffListColumns {
+interface StaffListColumns {
   /** The cells to join, in order. */
   nameIndexes: number[];
   emailIndex: number;
@@ -22,6 +22,8 @@ const HEADER_PATTERNS = {
   employeeId: /^(employee|emp|staff|worker)(id|number|no|ref|code)$/,
 };
 
+// Rejects most cells of a large paste without the cost of `normalizeHeader`.
+const HEADER_KEYWORD_PATTERN = /mail|name/i;
 const LETTER_PATTERN = /\p{L}/u;
 const DIGIT_PATTERN = /\d/;
 
@@ -37,6 +39,9 @@ export function hasAtSign(cell: string): boolean {
 
 /** Excludes headers such as "Staff" and "Carer", which also occur as values of a role column. */
 export function isHeaderCell(cell: string): boolean {
+  if (!HEADER_KEYWORD_PATTERN.test(cell)) {
+    return false;
+  }
   const { email, fullName, firstName, name } = HEADER_PATTERNS;
   const header = normalizeHeader(cell);
   const isNameHeader = [fullName, firstName, name].some((pattern) => pattern.test(header));
