@@ -25,6 +25,10 @@ it('keeps emoji and line breaks in a reason', () => {
   expect(reasonSchema.parse('Agreed 👍\nby phone')).toBe('Agreed 👍\nby phone');
 });
 
+it.each(['', ' \n', '\u200B', '\u200E \u2060'])('rejects the blank reason %j', (reason) => {
+  expect(() => reasonSchema.parse(reason)).toThrow('Enter a reason.');
+});
+
 it('names the limit of an oversized reason', () => {
   expect(() => reasonSchema.parse('a'.repeat(2001))).toThrow('2,000 characters');
 });

@@ -40,7 +40,7 @@ export function createOptionalSchema(schema: z.ZodType<string, string>) {
 }
 
 export function createRequiredSchema(schema: z.ZodType<string, string>, emptyMessage: string) {
-  return schema.refine((text) => text !== '', emptyMessage);
+  return schema.refine((text) => removeInvisibleCharacters(text).trim() !== '', emptyMessage);
 }
 
 export const idSchema = z.string().regex(DOCUMENT_ID_PATTERN, 'Choose one from the list.');
