@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
 
+import { compareNames } from '../team/compareNames';
 import { getPayableMin, type TimesheetLine } from './timesheetLine';
 
 export interface LineTotals {
@@ -41,5 +42,5 @@ export function sumLinesByGroup(lines: TimesheetLine[], grouping: LineGrouping):
       );
       return { id: latestLine[idField], name: latestLine[nameField], ...sumLines(groupLines) };
     })
-    .sort((first, second) => first.name.localeCompare(second.name, 'en'));
+    .sort((first, second) => compareNames(first.name, second.name));
 }
