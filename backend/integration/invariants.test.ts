@@ -32,10 +32,10 @@ function assertNoOverlap(shifts) {
 }
 
 function assertSeatsWithinLimit(members) {
-  const seatHolders = members.filter(
+  const schedulableMembers = members.filter(
     ({ role, status }) => role === 'staff' && status !== 'deactivated',
   );
-  expect(seatHolders.length).toBeLessThanOrEqual(SEAT_LIMIT);
+  expect(schedulableMembers.length).toBeLessThanOrEqual(SEAT_LIMIT);
 }
 
 function assertApprovedLinesUnchanged(previousLines, lines) {

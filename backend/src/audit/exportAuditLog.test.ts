@@ -111,10 +111,10 @@ it('selects events by their date in the agency’s time zone', async () => {
 });
 
 it('filters by a worker, including a deactivated one', async () => {
-  const leaver = await fixture.seedMember({ name: 'Jon Park', status: 'deactivated' });
-  await Promise.all([seedChain(fixture, 1), seedChain(fixture, 1, leaver)]);
+  const formerWorker = await fixture.seedMember({ name: 'Jon Park', status: 'deactivated' });
+  await Promise.all([seedChain(fixture, 1), seedChain(fixture, 1, formerWorker)]);
 
-  const rows = await exportRows({ staffUserId: leaver.userId });
+  const rows = await exportRows({ staffUserId: formerWorker.userId });
 
   expect(rows.map((row) => row.Staff)).toEqual(['Jon Park', 'Jon Park']);
 });
