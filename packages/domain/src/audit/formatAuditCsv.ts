@@ -34,7 +34,7 @@ const FIELD_COLUMNS = [
 
 type FieldValue = string | number | boolean | null;
 
-export interface AuditLogEntry {
+interface AuditLogEntry {
   event: ClockEvent;
   staffName: string | null;
   siteName: string | null;

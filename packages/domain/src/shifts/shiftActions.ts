@@ -11,7 +11,7 @@ export interface ShiftAction {
 }
 
 /** Returns the time-driven actions of `shift` in its stored status, ordered by `dueAt`. */
-export function listShiftActions(shift: Shift): ShiftAction[] {
+function listShiftActions(shift: Shift): ShiftAction[] {
   if (shift.status === 'clocked_in') {
     return [
       { type: 'clock_out_reminder', dueAt: shift.endAt + 15 * MINUTE_MS },

@@ -5,7 +5,7 @@ import { getAssignmentChanges, type Assignee } from './shiftAssignment';
 const DETAIL_FIELDS = ['siteId', 'startAt', 'endAt', 'instructions', 'unpaidBreakMin'] as const;
 
 /** A null or missing field keeps its stored value. */
-export interface ShiftEdit {
+interface ShiftEdit {
   site?: { id: string; name: string } | null;
   assignment?: { assignee: Assignee | null; isOffered: boolean } | null;
   interval?: Interval | null;

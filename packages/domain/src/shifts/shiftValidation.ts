@@ -4,7 +4,7 @@ import { MAX_SHIFT_DURATION_MS, type Shift } from './shift';
 const MAX_BACKDATE_DAY_COUNT = 31;
 
 /** `field` names a field of the `createShifts` request; `message` is display text. */
-export interface ShiftFieldError {
+interface ShiftFieldError {
   field: 'staffUserId' | 'localStart' | 'localEnd' | 'unpaidBreakMin';
   message: string;
 }

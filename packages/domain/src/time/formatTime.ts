@@ -17,7 +17,7 @@ const DATE_PATTERNS = {
   dayOfMonth: 'D',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 const integerFormat = new Intl.NumberFormat('en-GB');
 
