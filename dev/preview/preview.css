@@ -38,3 +38,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

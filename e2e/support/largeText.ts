@@ -1,7 +1,14 @@
 // These functions run in the page. A browser has no text size setting, so they imitate one.
 
 /** Scales text as a 200% system setting does, and returns the function that restores it. */
-export function enlargeText() {
+export async function enlargeText() {
+  function setFontScale(fontScale) {
+    document.body.dataset.fontScale = fontScale;
+    visualViewport.dispatchEvent(new Event('resize'));
+    return new Promise(requestAnimationFrame);
+  }
+
+  await setFontScale(2);
   // The limits of ui/Text, by font size.
   const maxScales = { 11: 1.2, 28: 1.4, 32: 1.3, 48: 1.1 };
   const elements = document.querySelectorAll(
@@ -17,7 +24,10 @@ export function enlargeText() {
     // A finished animation overrides the style without changing what React has set.
     return element.animate(scaledStyle, { fill: 'forwards' });
   });
-  return () => animations.forEach((animation) => animation.cancel());
+  return () => {
+    animations.forEach((animation) => animation.cancel());
+    return setFontScale(1);
+  };
 }
 
 /** Returns each text that is taller than its parent, which means that the parent's height is fixed. */

@@ -1,4 +1,4 @@
-import { TextInput, UIManager, type MeasureOnSuccessCallback } from 'react-native';
+import { Dimensions, TextInput, UIManager, type MeasureOnSuccessCallback } from 'react-native';
 
 /** A browser scrolls a clipped view to reveal a focused element, which displaces an opening sheet. */
 function resetClippedScroll({ target }: Event): void {
@@ -19,5 +19,9 @@ export function patchBrowserBehavior(): void {
   // `BottomSheetTextInput` calls this React Native method on blur; react-native-web lacks it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   Object.assign(UIManager, { measure: measureSynchronously });
+  // A browser has no text size setting; the screenshot tests set this attribute instead.
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = Number(document.body.dataset.fontScale ?? 1);
+  });
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
 }
