@@ -2,6 +2,8 @@ import { parseTestTime } from '@dutymark/domain/testing';
 import { test as baseTest, expect } from '@playwright/test';
 
 import { deleteEmulatorData, postCallable } from '../../dev/emulatorApi';
+import { PROJECT_ID } from '../../dev/environment';
+import { listUndeclaredIndexes } from '../../dev/testing/listUndeclaredIndexes';
 import { seedAgency } from './agency';
 import { createPhone } from './phone';
 
@@ -28,6 +30,7 @@ export const test = baseTest.extend({
       await server.setTime(START_TIME);
       await use(server);
       await postCallable('setDevClock', { now: null });
+      expect(await listUndeclaredIndexes(PROJECT_ID)).toEqual([]);
     },
     { auto: true },
   ],

@@ -1,5 +1,8 @@
+import { flatMapAsync } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+
+import { listUndeclaredIndexes } from '../../../dev/testing/listUndeclaredIndexes';
 
 // Contended transactions wait for the emulator's lock timeout before they retry.
 jest.setTimeout(120_000);
@@ -21,8 +24,10 @@ expect.extend({
 });
 
 afterAll(async () => {
+  const projectIds = getApps().map(({ options }) => options.projectId);
   for (const app of getApps()) {
     await getFirestore(app).terminate();
     await deleteApp(app);
   }
+  expect(await flatMapAsync(projectIds, listUndeclaredIndexes, { concurrency: 4 })).toEqual([]);
 });
