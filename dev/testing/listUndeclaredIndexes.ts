@@ -6,7 +6,7 @@ const { indexes, fieldOverrides } = JSON.parse(readFileSync('firestore.indexes.j
 
 // Queries filter these fields by equality only. The emulator's report does not name operators, so
 // every other field counts as ordered, which can only demand an index that is not needed.
-const EQUALITY_FIELD_PATTERN = /Id$|^(status|role|readAt|isOffered)$/;
+const EQUALITY_FIELD_PATTERN = /Id$|^(status|role|type|readAt|isOffered)$/;
 
 function isEqualityField({ fieldPath }) {
   return EQUALITY_FIELD_PATTERN.test(fieldPath);

@@ -12,7 +12,7 @@ export async function enlargeText() {
   // The limits of ui/Text, by font size.
   const maxScales = { 11: 1.2, 28: 1.4, 32: 1.3, 48: 1.1 };
   const elements = document.querySelectorAll(
-    ':is(div[dir="auto"], [role="heading"], input, textarea):not([aria-hidden="true"] *)',
+    ':is(div[dir="auto"], div[dir] > span, [role="heading"], input, textarea):not([aria-hidden="true"] *)',
   );
   const animations = [...elements].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
