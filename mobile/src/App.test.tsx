@@ -29,9 +29,24 @@ async function openTabs(titles) {
   }
 }
 
+async function findNavigation(FirstScreen) {
+  return (await waitFor(() => screen.UNSAFE_getByType(FirstScreen))).props.navigation;
+}
+
+/** Presses each button on its route, and expects it to open the sheet named `title`. */
+async function openSheets(FirstScreen, sheets) {
+  const navigation = await findNavigation(FirstScreen);
+  for (const [routeName, params, buttonName, title] of sheets) {
+    await act(async () => navigation.navigate(routeName, params));
+    await pressButton(buttonName);
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+    fireEvent.press(screen.getAllByRole('button', { name: 'Close sheet' }).at(-1));
+  }
+}
+
 /** Opens every route of the stack whose first screen is `FirstScreen`. */
 async function openRoutes(FirstScreen, params) {
-  const { navigation } = (await waitFor(() => screen.UNSAFE_getByType(FirstScreen))).props;
+  const navigation = await findNavigation(FirstScreen);
   for (const routeName of navigation.getState().routeNames.slice(1)) {
     await act(async () => navigation.navigate(routeName, params));
     await expectScreenLoaded();
@@ -64,15 +79,30 @@ test('a worker signs in, clocks in and clocks out, and no location watch remains
   expect(phone.getState().locationWatchCount).toBe(0);
 });
 
+test('a deactivated worker is asked for an invite', async () => {
+  const agency = await registerTestAgency();
+  await agency.callAs(agency.adminEmail, 'deactivateMember', { userId: agency.workerUserId });
+  renderApp();
+
+  await signIn(agency.workerEmail);
+
+  expect(
+    await screen.findByRole('heading', { name: 'Ask your agency for an invite.' }),
+  ).toBeOnTheScreen();
+});
+
 describe('with a completed, a missed and a future shift', () => {
   let agency;
   let routeParams;
+  let futureShiftId;
 
   beforeAll(async () => {
     agency = await registerTestAgency();
-    const [shiftId] = await Promise.all(
+    const shiftIds = await Promise.all(
       [0, -3, 3].map((hourOffset) => agency.createShift(Date.now() + hourOffset * HOUR_MS)),
     );
+    const shiftId = shiftIds[0];
+    futureShiftId = shiftIds[2];
     const callAsWorker = (name, data) =>
       agency.callAs(agency.workerEmail, name, { shiftId, deviceTime: Date.now(), ...data });
     const clockFields = { location: createPhoneStore().getState().location, device: TEST_DEVICE };
@@ -105,5 +135,42 @@ describe('with a completed, a missed and a future shift', () => {
     await signIn(agency.workerEmail);
     await openTabs(['Shifts', 'Hours', 'Inbox', 'Account']);
     await openRoutes(StaffTabs, routeParams);
+  });
+
+  test('the admin sheets render', async () => {
+    renderApp();
+    await signIn(agency.adminEmail);
+    await openSheets(AdminTabs, [
+      ['AdminTabs', { screen: 'TimesheetsTab' }, 'Export', 'Export'],
+      ['AdminTabs', { screen: 'TimesheetsTab' }, /^Change period/, 'Period'],
+      ['RegisterAgency', {}, /^Time zone/, 'Time zone'],
+      ['Member', routeParams, 'Edit details', 'Edit details'],
+      ['ShiftDetail', routeParams, 'Add adjustment', 'Add adjustment'],
+      ['ShiftDetail', routeParams, /Clocked in/, 'Clocked in'],
+      ['ReviewTimeRequest', routeParams, 'Decline', 'Decline request'],
+      ['ReviewTimeRequest', routeParams, 'Change hours', 'Change hours'],
+    ]);
+  });
+
+  test('the staff sheets render', async () => {
+    renderApp();
+    await signIn(agency.workerEmail);
+    await openSheets(StaffTabs, [
+      ['StaffTabs', { screen: 'AccountTab' }, /Amara Obi/, 'Your name'],
+      ['StaffTabs', { screen: 'AccountTab' }, 'Change password', 'Change password'],
+      ['StaffTabs', { screen: 'AccountTab' }, 'Join with an invite link', 'Paste your link'],
+      ['ShiftDetail', { shiftId: futureShiftId }, 'I can’t make it', 'Can’t make it?'],
+    ]);
+  });
+
+  test('a worker without the exact alarm permission can open its settings', async () => {
+    const openAlarmSettings = jest.fn();
+    renderApp({}, { canScheduleExactReminders: async () => false, openAlarmSettings });
+    await signIn(agency.workerEmail);
+    await openTabs(['Account']);
+
+    await pressButton(/Reminders may be late/);
+
+    await waitFor(() => expect(openAlarmSettings).toHaveBeenCalledTimes(1));
   });
 });

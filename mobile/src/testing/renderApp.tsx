@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/seed/testLogins';
 import { App } from '../App';
+import { useLinkFlowStore } from '../store/linkFlow';
 import { useSessionStore } from '../store/session';
 import { renderWithFakes } from './renderWithFakes';
 
@@ -15,9 +16,13 @@ beforeEach(() => {
 afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 /** Starts the real app, signed out, against the emulators. Returns the fake phone's store. */
-export function renderApp() {
+export function renderApp(phoneState = {}, pushOverrides = {}) {
+  useLinkFlowStore.setState(useLinkFlowStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
-  return renderWithFakes((services) => <App services={services} />, { pushToken: null });
+  return renderWithFakes(
+    (services) => <App services={{ ...services, push: { ...services.push, ...pushOverrides } }} />,
+    { pushToken: null, ...phoneState },
+  );
 }
 
 export async function pressButton(name) {

@@ -33,6 +33,8 @@ afterEach(async () => {
 
 /** Renders the result of `createElement(services)` and returns the fake phone's store. */
 export function renderWithFakes(createElement, phoneState = {}) {
+  // A sheet warns that its scroll view has no native handle, which no view has in Jest.
+  jest.spyOn(console, 'warn').mockImplementation();
   const phone = createPhoneStore(phoneState);
   const persistence = getReactNativePersistence(createMemoryStorage());
   const firebase = createFirebaseClient(EMULATOR_FIREBASE_OPTIONS, persistence);
@@ -49,8 +51,6 @@ export function renderWithFakes(createElement, phoneState = {}) {
 
 /** Renders `element` under the providers that `App` gives to the ui kit. */
 export function renderComponent(element) {
-  // A sheet warns that its scroll view has no native handle, which no view has in Jest.
-  jest.spyOn(console, 'warn').mockImplementation();
   return renderWithFakes((services) => (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
