@@ -1,11 +1,18 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { difference, groupBy, sortBy, uniq } from 'es-toolkit';
 
 import type { Message } from '../messages/message';
-import { formatCount, formatLocalDate, formatTimeRange, HOUR_MS, type TimeFormat } from '../time';
+import {
+  formatCount,
+  formatLocalDate,
+  formatTime,
+  formatTimeRange,
+  HOUR_MS,
+  type TimeFormat,
+} from '../time';
 import type { Shift } from './shift';
 
 const URGENT_CHANGE_WINDOW_MS = 24 * HOUR_MS;
-const MAX_LISTED_SHIFT_COUNT = 7;
+const MAX_LISTED_SHIFT_COUNT = 5;
 
 const EFFECT_TEXT = {
   added: { title: 'New shift', pluralTitle: 'new shifts', prefix: 'New' },
@@ -20,14 +27,18 @@ export interface ShiftChange {
   current: Shift;
 }
 
+interface ListedShift {
+  shift: Shift;
+  /** Text that follows the shift's description. */
+  suffix?: string;
+}
+
 /** What one change means to one worker. */
-interface WorkerEffect {
+interface WorkerEffect extends ListedShift {
   userId: string;
   type: keyof typeof EFFECT_TEXT;
-  shiftId: string;
   /** The earlier of the previous and current `startAt` that concern the worker. */
   startAt: number;
-  description: string;
 }
 
 type ShiftMessageContent = Pick<Message, 'topic' | 'title' | 'body' | 'shiftId'> & {
@@ -45,16 +56,20 @@ export function describeShift(shift: Shift, timezone: string): string {
   return formatShiftSummary(shift, { timezone, is24Hour: true });
 }
 
-function describeEdit(previous: Shift, current: Shift, timezone: string): string {
-  const previousText = describeShift(previous, timezone);
-  const currentText = describeShift(current, timezone);
+function formatEditSuffix(previous: Shift, current: Shift, timezone: string): string {
+  const listValues = (shift: Shift) => [
+    formatLocalDate(shift.workDate),
+    formatTimeRange(shift, { timezone, is24Hour: true }),
+    `at ${shift.siteName}`,
+  ];
+  const replacedValues = difference(listValues(previous), listValues(current));
   const differences = [
-    previousText !== currentText && `was ${previousText}`,
+    replacedValues.length > 0 && `was ${replacedValues.join(', ')}`,
     previous.instructions !== current.instructions && 'instructions updated',
     previous.unpaidBreakMin !== current.unpaidBreakMin &&
       `unpaid break now ${current.unpaidBreakMin} min`,
   ];
-  return `${currentText} (${differences.filter(Boolean).join('; ')})`;
+  return `\n(${differences.filter(Boolean).join('; ')})`;
 }
 
 function listWorkerEffects({ previous, current }: ShiftChange, timezone: string): WorkerEffect[] {
@@ -62,8 +77,7 @@ function listWorkerEffects({ previous, current }: ShiftChange, timezone: string)
     if (!shift?.staffUserId) {
       return [];
     }
-    const { staffUserId: userId, id: shiftId, startAt } = shift;
-    return [{ userId, type, shiftId, startAt, description: describeShift(shift, timezone) }];
+    return [{ userId: shift.staffUserId, type, shift, startAt: shift.startAt }];
   }
 
   if (current.status === 'cancelled') {
@@ -73,7 +87,7 @@ function listWorkerEffects({ previous, current }: ShiftChange, timezone: string)
     return listAssigneeEffects('changed', current).map((effect) => ({
       ...effect,
       startAt: Math.min(previous.startAt, current.startAt),
-      description: describeEdit(previous, current, timezone),
+      suffix: formatEditSuffix(previous, current, timezone),
     }));
   }
   const isBackdated = current.assignedAt !== null && current.assignedAt >= current.endAt;
@@ -83,19 +97,41 @@ function listWorkerEffects({ previous, current }: ShiftChange, timezone: string)
   ];
 }
 
-function formatLines(lines: string[]): string {
-  const omittedCount = lines.length - MAX_LISTED_SHIFT_COUNT;
-  const suffix = omittedCount > 0 ? `\nand ${formatCount(omittedCount, 'more shift')}` : '';
-  return lines.slice(0, MAX_LISTED_SHIFT_COUNT).join('\n') + suffix;
+function joinTruncated(texts: string[], separator: string): string {
+  const omittedCount = texts.length - MAX_LISTED_SHIFT_COUNT;
+  const suffix = omittedCount > 0 ? `${separator}and ${omittedCount} more` : '';
+  return texts.slice(0, MAX_LISTED_SHIFT_COUNT).join(separator) + suffix;
 }
 
-function formatTitle(effects: WorkerEffect[]): string {
+/** Gives one line for each shift. Shifts that differ only in their dates share one description. */
+function formatShiftList(entries: ListedShift[], timezone: string): string {
+  const timeFormat = { timezone, is24Hour: true };
+  const undatedTexts = entries.map(({ shift, suffix = '' }) => {
+    const times = `${formatTime(shift.startAt, timeFormat)} – ${formatTime(shift.endAt, timeFormat)}`;
+    return `${times} at ${shift.siteName}${suffix}`;
+  });
+  if (entries.length > 1 && uniq(undatedTexts).length === 1) {
+    const dates = entries.map(({ shift }) => formatLocalDate(shift.workDate));
+    return `${undatedTexts[0]}\n${joinTruncated(dates, ', ')}`;
+  }
+  const lines = entries.map(({ shift, suffix = '' }) => describeShift(shift, timezone) + suffix);
+  return joinTruncated(lines, '\n');
+}
+
+/** The title names a single effect type; with several types, each line names its own. */
+function formatEffects(effects: WorkerEffect[], timezone: string): Pick<Message, 'title' | 'body'> {
   const [type, ...otherTypes] = uniq(effects.map((effect) => effect.type));
   if (type === undefined || otherTypes.length > 0) {
-    return 'Your shifts changed';
+    const lines = effects.map(
+      (effect) => `${EFFECT_TEXT[effect.type].prefix}: ${formatShiftList([effect], timezone)}`,
+    );
+    return { title: 'Your shifts changed', body: joinTruncated(lines, '\n') };
   }
   const { title, pluralTitle } = EFFECT_TEXT[type];
-  return effects.length === 1 ? title : `${effects.length} ${pluralTitle}`;
+  return {
+    title: effects.length === 1 ? title : `${effects.length} ${pluralTitle}`,
+    body: formatShiftList(effects, timezone),
+  };
 }
 
 /** Returns one message for each worker whom `changes` affect. A backdated shift sends none. */
@@ -107,12 +143,9 @@ export function buildShiftChangeMessages(
   return Object.entries(groupBy(allEffects, ({ userId }) => userId)).map(([toUserId, effects]) => ({
     toUserId,
     topic: 'shift_change',
-    title: formatTitle(effects),
-    body: formatLines(
-      effects.map(({ type, description }) => `${EFFECT_TEXT[type].prefix}: ${description}`),
-    ),
+    ...formatEffects(sortBy(effects, ['startAt']), timezone),
     // A worker cannot read a shift that is no longer assigned to them.
-    shiftId: effects.find(({ type }) => type !== 'removed')?.shiftId ?? null,
+    shiftId: effects.find(({ type }) => type !== 'removed')?.shift.id ?? null,
     earliestStartAt: Math.min(...effects.map(({ startAt }) => startAt)),
   }));
 }
@@ -132,7 +165,10 @@ export function buildShiftOfferMessage(
   return {
     topic: 'shift_offer',
     title: `${formatCount(offeredShifts.length, 'shift')} available to claim`,
-    body: formatLines(offeredShifts.map((shift) => describeShift(shift, timezone))),
+    body: formatShiftList(
+      offeredShifts.map((shift) => ({ shift })),
+      timezone,
+    ),
     shiftId: firstShift.id,
     earliestStartAt: firstShift.startAt,
   };
