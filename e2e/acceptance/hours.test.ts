@@ -39,7 +39,7 @@ test('pays a worker blocked by poor accuracy after one request and one approval'
   await expect(adminPhone.getButton('Approve 1 ready line')).toBeVisible();
   await expect(adminPhone.getByRole('group', 'Payable 8h 35m')).toBeVisible();
   await expect(
-    phone.getText(/^\+8h 35m · Approved by Priya Nair · I couldn’t clock in/),
+    phone.getButton(/\+8h 35m · Approved by Priya Nair I couldn’t clock in/),
   ).toBeVisible();
 });
 

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { ListFallback } from '../../components/ListFallback';
 import { StaleBanner } from '../../components/QueryView';
 import { TimezoneNote } from '../../components/TimezoneNote';
-import { useToday } from '../../data/currentAgency';
+import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { EmptyState, RowGroup, Screen, ScrollContent, TitleBar } from '../../ui';
 import { CorrectionLink } from './CorrectionLink';
 import { OwnLineRow } from './OwnLineRow';
@@ -15,6 +15,7 @@ import { WeekSummaryCard } from './WeekSummaryCard';
 
 export function MyHoursScreen() {
   const navigation = useNavigation();
+  const { agency } = useCurrentAgency();
   const [weekOffset, setWeekOffset] = useState(0);
   const week = getWeekRange(addDays(useToday(), 7 * weekOffset));
   const result = useOwnLines(week);
@@ -22,7 +23,7 @@ export function MyHoursScreen() {
   const showPreviousWeek = () => setWeekOffset(weekOffset - 1);
 
   return (
-    <Screen header={<TitleBar title="My hours" />}>
+    <Screen header={<TitleBar title="My hours" caption={agency.name} />}>
       <ScrollContent onRefresh={result.refetch}>
         {lines && result.error && <StaleBanner result={result} />}
         <WeekSummaryCard

@@ -9,7 +9,8 @@ import {
   type Adjustment,
   type TimeFormat,
 } from '@dutymark/domain';
-import { compact } from 'es-toolkit';
+import { spacing } from '@dutymark/theme';
+import { StyleSheet } from 'react-native';
 
 import { DateBlock } from '../../components/DateBlock';
 import { formatAdjustmentAuthor } from '../../components/formatAdjustmentAuthor';
@@ -33,9 +34,21 @@ function describeLine(line: OwnLine, timeFormat: TimeFormat): string {
     : formatTimeRange({ startAt: clockInAt, endAt: clockOutAt }, timeFormat);
 }
 
-function describeAdjustment(adjustment: Adjustment): string {
-  const amount = formatAdjustment(adjustment.adjustmentMin);
-  return compact([amount, formatAdjustmentAuthor(adjustment), adjustment.reason]).join(' · ');
+function AdjustmentText({ adjustment }: { adjustment: Adjustment }) {
+  const { adjustmentMin, reason } = adjustment;
+  const author = formatAdjustmentAuthor(adjustment);
+  return (
+    <>
+      <Text variant="label" style={styles.adjustment}>
+        {formatAdjustment(adjustmentMin)} · {author ?? reason}
+      </Text>
+      {author !== null && (
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {reason}
+        </Text>
+      )}
+    </>
+  );
 }
 
 export function OwnLineRow({ line, onPress }: { line: OwnLine; onPress: () => void }) {
@@ -57,10 +70,10 @@ export function OwnLineRow({ line, onPress }: { line: OwnLine; onPress: () => vo
       onPress={onPress}
     >
       {line.adjustments.map((adjustment) => (
-        <Text key={adjustment.id} variant="caption" tone="muted" numberOfLines={3}>
-          {describeAdjustment(adjustment)}
-        </Text>
+        <AdjustmentText key={adjustment.id} adjustment={adjustment} />
       ))}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ adjustment: { marginTop: spacing.xs } });
