@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Mail from 'lucide-react-native/icons/mail';
 
 import { useCurrentAgency } from '../data/currentAgency';
 import {
@@ -65,6 +66,7 @@ function AlertEmailRow() {
     <SwitchRow
       title="Alert emails"
       subtitle="Late and missed shifts, cover, time requests and billing"
+      leading={<IconTile icon={Mail} />}
       isOn={member.isAlertEmailEnabled}
       isDisabled={settingChange.isPending}
       onChange={(isEnabled) => settingChange.run({ isEnabled })}

@@ -1,4 +1,5 @@
 import { sizes, spacing } from '@dutymark/theme';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
@@ -10,13 +11,21 @@ import { useTheme } from './useTheme';
 interface SwitchRowProps {
   title: string;
   subtitle?: string;
+  leading?: ReactNode;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   isDisabled?: boolean;
 }
 
 /** The whole row is the switch's press target. */
-export function SwitchRow({ title, subtitle, isOn, onChange, isDisabled }: SwitchRowProps) {
+export function SwitchRow({
+  title,
+  subtitle,
+  leading,
+  isOn,
+  onChange,
+  isDisabled,
+}: SwitchRowProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
 
@@ -35,6 +44,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange, isDisabled }: Switc
       onPress={toggleSwitch}
       style={styles.row}
     >
+      {leading}
       <Column isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle !== undefined && (

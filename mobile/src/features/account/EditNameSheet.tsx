@@ -34,7 +34,7 @@ export function EditNameSheet({ name, onSave, isOpen, onClose }: EditNameSheetPr
         form={form}
         name="name"
         label="Name"
-        hint="This is your profile name. The name on shifts and timesheets is set by an admin, under Staff."
+        hint="An admin sets the name on your shifts and timesheets."
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"

@@ -11,7 +11,7 @@ const ACCESS_DESCRIPTIONS: Record<LocationAccess, string> = {
   granted: 'Never used in the background',
   undetermined: 'Tap to allow it while you use the app',
   denied: 'Allow it in your phone’s settings',
-  approximate: 'Only approximate location is allowed',
+  approximate: 'Only approximate for now',
   disabled: 'Location is switched off on this phone',
 };
 

@@ -28,7 +28,17 @@ export function MessageRow({ message, isPreview, onPress }: MessageRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile {...TOPIC_ICONS[topic]} />
+      <View>
+        <IconTile {...TOPIC_ICONS[topic]} />
+        {isUnread && (
+          <View
+            style={[
+              styles.unreadDot,
+              { backgroundColor: colors.accent, borderColor: colors.surface },
+            ]}
+          />
+        )}
+      </View>
       <Column isFlexible>
         <Row gap="sm" align="baseline">
           <Column isFlexible>
@@ -42,18 +52,13 @@ export function MessageRow({ message, isPreview, onPress }: MessageRowProps) {
             {sentTime}
           </Text>
         </Row>
-        <Row gap="md" align="flex-start">
-          <Column isFlexible>
-            <Text
-              variant="caption"
-              tone={isUnread ? undefined : 'muted'}
-              numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}
-            >
-              {isPreview ? body.replace(/\s+/g, ' ') : body}
-            </Text>
-          </Column>
-          <View style={[styles.unreadDot, isUnread && { backgroundColor: colors.accent }]} />
-        </Row>
+        <Text
+          variant="caption"
+          tone={isUnread ? undefined : 'muted'}
+          numberOfLines={isPreview ? PREVIEW_LINE_COUNT : undefined}
+        >
+          {isPreview ? body.replace(/\s+/g, ' ') : body}
+        </Text>
       </Column>
     </Touchable>
   );
@@ -66,5 +71,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  unreadDot: { width: 10, height: 10, marginTop: spacing.xs, borderRadius: radii.pill },
+  unreadDot: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+  },
 });
