@@ -1,4 +1,4 @@
-import { buildTestLocation } from '@dutymark/domain/testing';
+import { buildTestLocation, parseTestTime } from '@dutymark/domain/testing';
 
 import { addNote, confirmClockOut } from '../support/clockScreen';
 import { expect, test } from '../support/fixtures';
@@ -60,4 +60,31 @@ test('offers a report when a clock-out cannot reach the server', async ({ agency
   expect(await agency.readCollection('attendanceReports')).toMatchObject([
     { type: 'out', distanceM: expect.closeTo(80) },
   ]);
+});
+
+test('reports the next shift while the previous one cannot close', async ({
+  agency,
+  openPhone,
+  server,
+}) => {
+  const firstShift = await agency.seedShift();
+  const nextShift = await agency.seedShift({
+    startAt: firstShift.endAt,
+    endAt: parseTestTime('2027-01-13T06:00'),
+  });
+  await agency.clockIn(firstShift.id);
+  await server.setTime('2027-01-12T17:30');
+  const phone = await openPhone(agency.worker);
+  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes('radiusM'));
+
+  await phone.setState({ isOnline: false });
+  await phone.restartApp();
+  await phone.pressButton('I’ve finished but can’t clock out');
+  await phone.pressButton('I’m here but can’t clock in');
+  await phone.setState({ isOnline: true });
+
+  await expect(phone.getButton('Clock out')).toBeEnabled();
+  await expect
+    .poll(() => agency.readDocument('shifts', nextShift.id))
+    .toMatchObject({ hasAttendanceReport: true });
 });

@@ -105,3 +105,17 @@ test('keeps an unsent note for its author on a shared phone', async ({ agency })
   await phone.signIn(agency.worker);
   await expect.poll(() => readNotes(agency)).toMatchObject([{ authorId: agency.worker.userId }]);
 });
+
+test('keeps an unsent note and a draft visible after deactivation', async ({ agency }) => {
+  await phone.page.route('**/addNote', (route) => route.abort());
+  await addNote(phone, 'Handover done.');
+  await phone.fillField('Note', 'Keys returned');
+
+  await agency.collections.memberships.doc(agency.worker.userId).update({ status: 'deactivated' });
+  await expect(phone.getText('Ask your agency for an invite.')).toBeVisible();
+  await phone.page.unroute('**/addNote');
+  await phone.restartApp();
+
+  await expect(phone.getText('Handover done.')).toBeVisible();
+  await expect(phone.getText('Keys returned')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { buildPushPayload, MINUTE_MS } from '@dutymark/domain';
 import { parseTestTime } from '@dutymark/domain/testing';
 
-import { seedAgency } from '../support/agency';
+import { seedOtherAgencyShift } from '../support/clockScreen';
 import { expect, test } from '../support/fixtures';
 import { seedMessages } from '../support/seedMessages';
 
@@ -175,20 +175,8 @@ test.describe('without a push token', () => {
     agency,
     openPhone,
   }) => {
-    const otherAgency = await seedAgency(
-      { id: 'zenith', name: 'Zenith Security' },
-      'zenith.example',
-    );
-    const { userId, email } = agency.worker;
-    await otherAgency.seedMember({ userId, email });
     await agency.seedShift({ startAt: parseTestTime('2027-01-12T14:00') });
-    const site = await otherAgency.seedSite({ name: 'Dock Gate' });
-    await otherAgency.seedShift({
-      staffUserId: userId,
-      siteId: site.id,
-      siteName: site.name,
-      startAt: parseTestTime('2027-01-12T11:00'),
-    });
+    await seedOtherAgencyShift(agency.worker, { startAt: parseTestTime('2027-01-12T11:00') });
     const phone = await openPhone(agency.worker, { pushToken: null });
     await expect(phone.getText(/^Harbour Care/)).toBeVisible();
     await pollReminderTitles(phone).toHaveLength(6);

@@ -2,13 +2,14 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '../../services/ServicesContext';
-import { useCurrentAgency } from '../currentAgency';
+import { useSessionStore } from '../../store/session';
 import type { Outbox } from './createOutbox';
 import { getOutbox } from './outboxRegistry';
 import type { OutboxState } from './outboxState';
 
 export function useOutbox(): Outbox {
-  return getOutbox(useServices().storage, useCurrentAgency().member.userId);
+  const userId = useSessionStore((state) => state.userId ?? '');
+  return getOutbox(useServices().storage, userId);
 }
 
 /** Re-renders when the result of `select` changes by shallow comparison. */

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 
 import { NotificationSettings } from '../../components/NotificationSettings';
+import { RefusedItemList } from '../../components/RefusedItemList';
 import { NavigationBar, Screen, ScrollContent, SectionHeading, TitleBar } from '../../ui';
 import { AgencyRows } from './AgencyRows';
 import { LocationAccessCard } from './LocationAccessCard';
@@ -14,6 +15,7 @@ export function AccountScreen() {
     <Screen header={<Header title="Account" />}>
       <ScrollContent>
         <ProfileRows />
+        <RefusedItemList />
         <SectionHeading title="Location" />
         <LocationAccessCard />
         <NotificationSettings />

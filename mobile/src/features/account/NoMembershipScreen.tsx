@@ -4,6 +4,7 @@ import MailQuestionMark from 'lucide-react-native/icons/mail-question-mark';
 import { useEffect, useState } from 'react';
 
 import { PasteLinkSheet } from '../../components/PasteLinkSheet';
+import { RefusedItemList } from '../../components/RefusedItemList';
 import { useAccountEmail } from '../../data/authentication';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesContext';
@@ -31,6 +32,7 @@ export function NoMembershipScreen({ navigation }: ScreenProps<'NoMembership'>) 
   return (
     <Screen header={<TitleBar title="No agency" caption={accountEmail ?? undefined} />}>
       <ScrollContent>
+        <RefusedItemList />
         <Card isFlush>
           <EmptyState
             icon={MailQuestionMark}

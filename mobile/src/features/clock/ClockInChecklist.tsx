@@ -80,6 +80,7 @@ export function ClockInChecklist(conditions: ClockInConditions) {
   const { distance, accuracy } = getLocationChecks(conditions);
   return (
     <RowGroup>
+      {!conditions.isOnline && <CheckRow label="Connection" result="failed" value="Offline" />}
       <CheckRow label="Distance" {...distance} />
       <CheckRow label="Location accuracy" {...accuracy} />
       <CheckRow

@@ -1,12 +1,10 @@
 import type { ClockLocation } from '@dutymark/domain';
-import { sizes } from '@dutymark/theme';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
-import { Button, Column, Text } from '../../ui';
+import { Button, Text } from '../../ui';
 import { getReportCause, type ClockInState } from './clockInState';
 import type { SubmitReport } from './useAttendanceReport';
 import { useClockRequest } from './useClockRequest';
@@ -30,18 +28,17 @@ export function ClockInFooter({ shiftId, state, location, onReport }: ClockInFoo
 
   return (
     <>
-      {onReport && reportCause ? (
+      {onReport && reportCause && (
         <Button
           label="I’m here but can’t clock in"
           variant="link"
           onPress={() => onReport(reportCause, location)}
         />
-      ) : (
-        <Column justify="center" style={styles.caption}>
-          <Text variant="caption" tone="muted" align="center">
-            Your location is never tracked during a shift.
-          </Text>
-        </Column>
+      )}
+      {reportCause === null && (
+        <Text variant="caption" tone="muted" align="center">
+          Your location is never tracked during a shift.
+        </Text>
       )}
       <Button
         label="Clock in"
@@ -54,6 +51,3 @@ export function ClockInFooter({ shiftId, state, location, onReport }: ClockInFoo
     </>
   );
 }
-
-// The caption is as tall as the link that it replaces, so the content above does not move.
-const styles = StyleSheet.create({ caption: { minHeight: sizes.touchTarget } });

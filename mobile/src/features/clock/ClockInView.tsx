@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
+import { RefusedItemList } from '../../components/RefusedItemList';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useNow } from '../../data/serverTime';
@@ -17,8 +18,8 @@ import { getClockInText } from './clockInText';
 import { GeofenceRadar } from './GeofenceRadar';
 import { LocationAccessButton } from './LocationAccessButton';
 import { NotesLinkRow } from './NotesLinkRow';
-import { RefusedItemList } from './RefusedItemList';
 import { ReportBanner } from './ReportBanner';
+import { ShiftInstructions } from './ShiftInstructions';
 import { useAttendanceReport } from './useAttendanceReport';
 import { useClockInLocation } from './useClockInLocation';
 
@@ -76,6 +77,7 @@ export function ClockInView({ shift, site, banners }: ClockInViewProps) {
         <LocationAccessButton {...permission} />
         <ClockInChecklist {...conditions} />
         {reportStatus !== 'none' && <NotesLinkRow shiftId={shift.id} />}
+        <ShiftInstructions shift={shift} />
         <RefusedItemList />
         <TimezoneNote />
       </ScrollContent>

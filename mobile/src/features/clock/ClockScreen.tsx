@@ -1,8 +1,10 @@
-import { isAssigned, isClockInWindowOpen, selectClockShift } from '@dutymark/domain';
+import { isAssigned, isClockInWindowOpen } from '@dutymark/domain';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState } from 'react';
 
+import { OtherAgencyBanners } from '../../components/OtherAgencyBanners';
 import { QueryView, StaleBanner } from '../../components/QueryView';
+import { RefusedItemList } from '../../components/RefusedItemList';
 import { combineResults } from '../../data/combineResults';
 import { useOwnShifts } from '../../data/ownShifts';
 import { useNow } from '../../data/serverTime';
@@ -14,9 +16,9 @@ import { ClockInView } from './ClockInView';
 import { ClockOutBanner } from './ClockOutBanner';
 import { ClockSkeleton } from './ClockSkeleton';
 import { MissedShiftBanner } from './MissedShiftBanner';
-import { RefusedItemList } from './RefusedItemList';
 import { RunningShiftView } from './RunningShiftView';
 import { ShiftSummaryView } from './ShiftSummaryView';
+import { useClockShift } from './useClockShift';
 
 export function ClockScreen({ navigation, route }: ScreenProps<'Clock'>) {
   const now = useNow();
@@ -24,7 +26,7 @@ export function ClockScreen({ navigation, route }: ScreenProps<'Clock'>) {
   const shiftsResult = useOwnShifts();
   const result = combineResults({ shifts: shiftsResult, sites: useSites() });
   const shifts = shiftsResult.data?.filter(isAssigned) ?? [];
-  const shift = selectClockShift(shifts, now, route.params?.shiftId);
+  const shift = useClockShift(shifts, route.params?.shiftId);
   const site = result.data?.sites.find(({ id }) => id === shift?.siteId);
 
   const [lastRunningShiftId, setLastRunningShiftId] = useState<string>();
@@ -38,7 +40,9 @@ export function ClockScreen({ navigation, route }: ScreenProps<'Clock'>) {
     return <RunningShiftView key={shift.id} shift={shift} banner={staleBanner} />;
   }
 
-  const completedShift = shifts.find(({ id }) => id === lastRunningShiftId);
+  const completedShift = shifts.find(
+    ({ id, status }) => id === lastRunningShiftId && status === 'completed',
+  );
   if (completedShift && !(shift && isClockInWindowOpen(shift, now))) {
     return <ShiftSummaryView shift={completedShift} />;
   }
@@ -48,6 +52,7 @@ export function ClockScreen({ navigation, route }: ScreenProps<'Clock'>) {
       <>
         {staleBanner}
         {completedShift && <ClockOutBanner shift={completedShift} />}
+        <OtherAgencyBanners />
         <MissedShiftBanner shifts={shifts} />
       </>
     );
@@ -59,6 +64,7 @@ export function ClockScreen({ navigation, route }: ScreenProps<'Clock'>) {
       <QueryView result={result} skeleton={<ClockSkeleton />}>
         {() => (
           <ScrollContent onRefresh={result.refetch}>
+            <OtherAgencyBanners />
             <MissedShiftBanner shifts={shifts} />
             <EmptyState
               icon={CalendarCheck}

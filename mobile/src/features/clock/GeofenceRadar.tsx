@@ -11,7 +11,7 @@ import { getRadarLayout, OUTER_RING_RADIUS, RADAR_EXTENT } from './radarLayout';
 
 const FULL_SIZE = 2 * RADAR_EXTENT;
 const MIN_SIZE = 150;
-/** The window height that the header, text, checklist and footer need. */
+/** The window height that the header, text, checklist and footer need at font scale 1. */
 const RESERVED_HEIGHT = 560;
 const INNER_RING_RADIUS = 85;
 const SITE_RADIUS = 23;
@@ -27,8 +27,10 @@ interface GeofenceRadarProps {
 /** Hidden from screen readers: the checklist gives the same values. */
 export function GeofenceRadar({ geofence, location, state, isCompact }: GeofenceRadarProps) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const size = isCompact ? MIN_SIZE : clamp(height - RESERVED_HEIGHT, MIN_SIZE, FULL_SIZE);
+  const { height, fontScale } = useWindowDimensions();
+  const size = isCompact
+    ? MIN_SIZE
+    : clamp(height - RESERVED_HEIGHT * fontScale, MIN_SIZE, FULL_SIZE);
   const scale = size / FULL_SIZE;
   const { geofenceRadius, marker } = getRadarLayout(geofence, location);
   const { tint, graphic } = colors.tones.accent;

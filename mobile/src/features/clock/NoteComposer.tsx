@@ -21,6 +21,7 @@ export function NoteComposer({ shift, title }: { shift: Shift; title: string }) 
   }));
   const isBlank = text.trim() === '';
   const textError = isBlank ? undefined : noteTextSchema.safeParse(text).error?.issues[0]?.message;
+  const canSubmit = !isBlank && textError === undefined;
 
   useFocusEffect(useCallback(() => () => void outbox.synchronizeStorage(), [outbox]));
 
@@ -47,8 +48,8 @@ export function NoteComposer({ shift, title }: { shift: Shift; title: string }) 
             <IconButton
               label="Add note"
               icon={ArrowUp}
-              variant="primary"
-              isDisabled={isBlank || textError !== undefined}
+              variant={canSubmit ? 'primary' : 'plain'}
+              isDisabled={!canSubmit}
               onPress={() => void outbox.submitDraft(shift.id)}
             />
           </View>
@@ -59,6 +60,6 @@ export function NoteComposer({ shift, title }: { shift: Shift; title: string }) 
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: sizes.largeControl, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  input: { minHeight: sizes.largeControl, paddingVertical: 22 },
   action: { marginRight: spacing.xs },
 });

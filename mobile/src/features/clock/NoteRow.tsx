@@ -2,9 +2,9 @@ import { formatTime, getLocalDate, formatTimeOnShift, hasClockDrift } from '@dut
 import { spacing } from '@dutymark/theme';
 import { StyleSheet } from 'react-native';
 
+import { NoteDeliveryStatus } from '../../components/NoteDeliveryStatus';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { Column, Row, Text } from '../../ui';
-import { NoteDeliveryStatus } from './NoteDeliveryStatus';
 import type { NoteEntry } from './noteEntries';
 
 export function NoteRow({ entry }: { entry: NoteEntry }) {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@dutymark/domain';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
-import { useCurrentAgency } from '../../data/currentAgency';
+import { CurrentAgencyContext } from '../../data/currentAgency';
 import {
   sendCallAsUser,
   useOutbox,
@@ -13,6 +13,7 @@ import { useIsForeground } from '../../data/useIsForeground';
 import { useServices } from '../../services/ServicesContext';
 import { useIsOnline } from '../../store/connectivity';
 import { showToast } from '../../store/overlays';
+import { useSessionStore } from '../../store/session';
 import { DraftSubmitter } from './DraftSubmitter';
 
 const RETRY_INTERVAL_MS = 10 * SECOND_MS;
@@ -24,7 +25,8 @@ function countItems(items: OutboxItem[], status: Delivery['status']): number {
 /** Stores and sends the outbox on a new item, a connectivity or foreground change, and a timer. */
 export function OutboxSync() {
   const { firebase } = useServices();
-  const { userId } = useCurrentAgency().member;
+  const userId = useSessionStore((state) => state.userId ?? '');
+  const hasAccountScreen = use(CurrentAgencyContext) !== null;
   const outbox = useOutbox();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
@@ -48,11 +50,11 @@ export function OutboxSync() {
     () =>
       outbox.store.subscribe(({ items }, previous) => {
         const hasNewRefusal = countItems(items, 'refused') > countItems(previous.items, 'refused');
-        if (previous.isRestored && hasNewRefusal) {
-          showToast('A note or report couldn’t be sent. It’s kept on the Clock screen.', 'error');
+        if (previous.isRestored && hasNewRefusal && hasAccountScreen) {
+          showToast('A note or report couldn’t be sent. It’s kept under Account.', 'error');
         }
       }),
-    [outbox],
+    [hasAccountScreen, outbox],
   );
 
   return openDrafts.map(({ request: { agencyId, shiftId } }) => (

@@ -2,22 +2,14 @@ import type { Shift } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { RefusedItemList } from '../../components/RefusedItemList';
 import { TimezoneNote } from '../../components/TimezoneNote';
-import {
-  Button,
-  Card,
-  NavigationBar,
-  RowGroup,
-  Screen,
-  ScrollContent,
-  SectionHeading,
-  Text,
-} from '../../ui';
+import { Button, NavigationBar, RowGroup, Screen, ScrollContent, Text } from '../../ui';
 import { ClockOutFooter } from './ClockOutFooter';
 import { NoteComposer } from './NoteComposer';
 import { NoteRow } from './NoteRow';
-import { RefusedItemList } from './RefusedItemList';
 import { ReportBanner } from './ReportBanner';
+import { ShiftInstructions } from './ShiftInstructions';
 import { ShiftProgressRing } from './ShiftProgressRing';
 import { useAttendanceReport } from './useAttendanceReport';
 import { useNoteEntries } from './useNoteEntries';
@@ -69,14 +61,7 @@ export function RunningShiftView({ shift, banner }: { shift: Shift; banner: Reac
         <ShiftProgressRing startAt={shift.clockInAt ?? shift.startAt} endAt={shift.endAt} />
         <NoteComposer shift={shift} title="Notes" />
         <RecentNotes shiftId={shift.id} />
-        {shift.instructions !== null && (
-          <>
-            <SectionHeading title="Instructions" />
-            <Card>
-              <Text selectable>{shift.instructions}</Text>
-            </Card>
-          </>
-        )}
+        <ShiftInstructions shift={shift} />
         <TimezoneNote />
       </ScrollContent>
     </Screen>

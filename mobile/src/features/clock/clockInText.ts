@@ -36,15 +36,15 @@ const CONSTANT_TEXTS = {
   },
   approximate_location: {
     title: 'Precise location is off',
-    message: 'An approximate location can’t confirm you’re at the site.',
+    message: 'Turn it on to confirm you’re at the site.',
   },
   location_disabled: {
     title: 'Location is switched off',
-    message: 'Turn on your phone’s location to confirm you’re at the site.',
+    message: 'Switch it on to confirm you’re at the site.',
   },
   no_fix: {
     title: 'Finding your location…',
-    message: 'If this takes a while, move outside or near a window.',
+    message: 'It’s quicker outside or near a window.',
   },
   location_mocked: {
     title: 'Simulated location',

@@ -9,7 +9,7 @@ import { createOutboxFields } from './createOutboxFields';
 export type ReportStatus = 'none' | 'pending' | 'sent';
 export type SubmitReport = (cause: AttendanceReportCause, location: ClockLocation | null) => void;
 
-export function useIsReportPending(shiftId: string, type: ClockEvent['type']): boolean {
+export function useIsReportPending(shiftId: string | undefined, type: ClockEvent['type']): boolean {
   return useOutboxSelector(({ items }) =>
     items.some(
       ({ name, request, delivery }) =>

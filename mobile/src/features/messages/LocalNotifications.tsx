@@ -1,9 +1,8 @@
 import { buildPushPayload, type Membership, type Message } from '@dutymark/domain';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
-import { useAgency } from '../../data/agencies';
-import { getAgencyCollections } from '../../data/collections';
-import { CurrentAgencyContext, useCurrentAgency } from '../../data/currentAgency';
+import { MembershipScope } from '../../components/MembershipScope';
+import { useCurrentAgency } from '../../data/currentAgency';
 import { useNotificationStatus } from '../../data/notificationStatus';
 import { useOwnShifts } from '../../data/ownShifts';
 import { convertToDeviceTime, getServerNow } from '../../data/serverTime';
@@ -12,23 +11,6 @@ import { useIsForeground } from '../../data/useIsForeground';
 import { useServices } from '../../services/ServicesContext';
 import { listPlannedReminders, type PlannedReminder } from './listPlannedReminders';
 import { selectNewMessages } from './selectNewMessages';
-
-/** Makes the agency of `member` the current one for `children`. */
-function MembershipScope({ member, children }: { member: Membership; children: ReactNode }) {
-  const { firestore } = useServices().firebase;
-  const { is24Hour } = useCurrentAgency().timeFormat;
-  const agency = useAgency(member.agencyId).data;
-  if (!agency) {
-    return null;
-  }
-  const collections = getAgencyCollections(firestore, agency.id);
-  const timeFormat = { timezone: agency.timezone, is24Hour };
-  return (
-    <CurrentAgencyContext value={{ agency, member, collections, timeFormat }}>
-      {children}
-    </CurrentAgencyContext>
-  );
-}
 
 function useHasExactTriggers(): boolean {
   return useNotificationStatus()?.canScheduleExactReminders === true;

@@ -16,7 +16,7 @@ import { ClaimShiftButton } from '../../components/ClaimShiftButton';
 import { DateBlock } from '../../components/DateBlock';
 import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { Badge, Column, ListRow, type BadgeProps } from '../../ui';
+import { Badge, ListRow, type BadgeProps } from '../../ui';
 import { isRecentlyChanged } from './myShiftSections';
 import { formatEndDay, formatShiftTimes } from './myShiftsText';
 
@@ -57,11 +57,11 @@ export function MyShiftRow({ shift, ownShifts, now }: MyShiftRowProps) {
       <ListRow
         {...rowProps}
         subtitle={compact([
-          shift.siteName,
           isLaterMonth && formatLocalDate(shift.workDate),
           endDayText,
+          shift.siteName,
         ]).join(' · ')}
-        trailing={hasOverlap && <Badge label="You’re working" tone="neutral" />}
+        trailing={hasOverlap && <Badge label="You’re busy" tone="neutral" />}
         actions={
           !hasOverlap && (
             <ClaimShiftButton
@@ -79,23 +79,21 @@ export function MyShiftRow({ shift, ownShifts, now }: MyShiftRowProps) {
     );
   }
 
-  const badges = compact<BadgeProps | null>([
-    getStateBadge(shift, now),
-    endDayText === null ? null : { label: endDayText, tone: 'neutral', icon: Moon },
-  ]);
+  const stateBadge = getStateBadge(shift, now);
+  if (stateBadge) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={compact([isShiftPending(shift, now) && endDayText, shift.siteName]).join(' · ')}
+        trailing={<Badge {...stateBadge} />}
+      />
+    );
+  }
   return (
     <ListRow
       {...rowProps}
       subtitle={shift.siteName}
-      trailing={
-        badges.length === 0 ? undefined : (
-          <Column gap="xs" align="flex-end">
-            {badges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Column>
-        )
-      }
+      trailing={endDayText ? <Badge label={endDayText} tone="neutral" icon={Moon} /> : undefined}
     />
   );
 }

@@ -2,13 +2,14 @@ import { formatLocalDate } from '@dutymark/domain';
 import { radii } from '@dutymark/theme';
 
 import { QueryView } from '../../components/QueryView';
-import { useOpenClockOnLaunch } from '../../components/useOpenClockOnLaunch';
 import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { useOwnShifts } from '../../data/ownShifts';
 import { useNowSelector } from '../../data/serverTime';
 import { RowsSkeleton, Screen, Skeleton, TitleBar } from '../../ui';
 import { MyShiftsList } from './MyShiftsList';
 import { formatGreeting } from './myShiftsText';
+import { useOpenClockOnLaunch } from './useOpenClockOnLaunch';
+import { useOpenClockOnResume } from './useOpenClockOnResume';
 
 const SKELETON = (
   <>
@@ -23,6 +24,7 @@ export function MyShiftsScreen() {
   const greeting = useNowSelector((now) => formatGreeting(member.name, agency.timezone, now));
   const result = useOwnShifts();
   useOpenClockOnLaunch();
+  useOpenClockOnResume();
 
   return (
     <Screen

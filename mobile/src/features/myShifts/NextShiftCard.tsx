@@ -83,7 +83,7 @@ export function NextShiftCard({ shift }: { shift: Shift }) {
           </View>
         </Row>
       </Touchable>
-      <Row gap="md" justify="space-between" style={styles.address}>
+      <Row justify="space-between" canWrap style={styles.address}>
         <Text color={onGradientMuted} numberOfLines={2} style={styles.addressText}>
           {directions?.address}
         </Text>
@@ -126,7 +126,12 @@ const styles = StyleSheet.create({
   },
   summary: { gap: spacing.sm, marginTop: spacing.sm },
   times: { columnGap: spacing.sm },
-  address: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: spacing.xs },
-  addressText: { marginVertical: 10 },
+  address: {
+    columnGap: spacing.md,
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  addressText: { alignSelf: 'flex-start', marginTop: 11 },
   directions: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: sizes.touchTarget },
 });

@@ -26,13 +26,23 @@ it('separates the next shift and groups the others by week', () => {
 it('keeps a shift that ended today and omits earlier and cancelled ones', () => {
   const overnightShift = buildShiftAt('2027-01-11T22:00', { status: 'completed' });
 
-  const { weekSections } = groupShifts([
+  const { closedShifts } = groupShifts([
     buildShiftAt('2027-01-11T09:00', { status: 'completed' }),
     overnightShift,
     buildShiftAt('2027-01-13T09:00', { status: 'cancelled' }),
   ]);
 
-  expect(weekSections).toMatchObject([{ items: [overnightShift] }]);
+  expect(closedShifts).toEqual([overnightShift]);
+});
+
+it('excludes a completed shift from the remaining count and hours', () => {
+  const { weekSections } = groupShifts([
+    buildShiftAt('2027-01-11T22:00', { status: 'completed' }),
+    buildShiftAt('2027-01-12T22:00'),
+    buildShiftAt('2027-01-13T22:00'),
+  ]);
+
+  expect(weekSections).toMatchObject([{ detail: '1 more · 8h' }]);
 });
 
 it('does not select a shift with an absence report as the next shift', () => {

@@ -10,7 +10,7 @@ import {
   sumScheduledMin,
   type Shift,
 } from '@dutymark/domain';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, partition, sortBy } from 'es-toolkit';
 
 import { formatWeekName } from '../../components/formatWeekName';
 import type { ListSection } from '../../ui';
@@ -20,7 +20,9 @@ const RECENT_CHANGE_WINDOW_MS = 7 * DAY_MS;
 interface GroupedOwnShifts {
   /** The running shift, or else the next one that the worker expects to attend. */
   nextShift: Shift | undefined;
-  /** The other shifts from the current date on, by week. */
+  /** The completed and missed shifts whose scheduled end is today or later. */
+  closedShifts: Shift[];
+  /** The pending shifts other than `nextShift`, by week. */
   weekSections: ListSection<Shift>[];
 }
 
@@ -44,7 +46,10 @@ export function groupOwnShifts(shifts: Shift[], timezone: string, now: number): 
   const otherShifts = shifts.filter(
     (shift) => shift !== nextShift && shift.status !== 'cancelled' && shift.endAt > todayStartAt,
   );
-  const shiftsByWeek = groupBy(sortBy(otherShifts, ['startAt']), getSectionKey);
+  const [pendingShifts, closedShifts] = partition(sortBy(otherShifts, ['startAt']), (shift) =>
+    isShiftPending(shift, now),
+  );
+  const shiftsByWeek = groupBy(pendingShifts, getSectionKey);
 
   const weekSections = Object.entries(shiftsByWeek).map(([key, items]) => {
     const countText =
@@ -54,5 +59,5 @@ export function groupOwnShifts(shifts: Shift[], timezone: string, now: number): 
     const detail = `${countText} · ${formatDuration(sumScheduledMin(items))}`;
     return { key, title: formatWeekName(key, today), detail, items };
   });
-  return { nextShift, weekSections };
+  return { nextShift, closedShifts, weekSections };
 }

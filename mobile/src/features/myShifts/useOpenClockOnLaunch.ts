@@ -1,15 +1,9 @@
-import { isClockInWindowOpen, type Shift } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
-import { useOwnShifts } from '../data/ownShifts';
-import { getServerNow } from '../data/serverTime';
-
-function needsClockScreen(shift: Shift, now: number): boolean {
-  return (
-    shift.status === 'clocked_in' || (isClockInWindowOpen(shift, now) && !shift.hasAbsenceReport)
-  );
-}
+import { isClockActionDue } from '../../components/isClockActionDue';
+import { useOwnShifts } from '../../data/ownShifts';
+import { getServerNow } from '../../data/serverTime';
 
 /**
  * Opens the Clock screen at most once if a shift is running or its window is open. It checks the
@@ -30,7 +24,7 @@ export function useOpenClockOnLaunch(): void {
     if (isSettledRef.current || shifts === undefined) {
       return;
     }
-    const shouldOpen = shifts.some((shift) => needsClockScreen(shift, getServerNow()));
+    const shouldOpen = shifts.some((shift) => isClockActionDue(shift, getServerNow()));
     isSettledRef.current = shouldOpen || updatedAt >= mountedAt;
     if (shouldOpen && navigation.isFocused()) {
       navigation.navigate('Clock');

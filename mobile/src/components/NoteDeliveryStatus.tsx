@@ -4,11 +4,11 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 
-import { getErrorMessage } from '../../data/errorMessages';
-import { useOutbox, type Delivery } from '../../data/outbox';
-import { useIsOnline } from '../../store/connectivity';
-import { requestConfirmation } from '../../store/overlays';
-import { Button, Row, Text, useTheme } from '../../ui';
+import { getErrorMessage } from '../data/errorMessages';
+import { useOutbox, type Delivery } from '../data/outbox';
+import { useIsOnline } from '../store/connectivity';
+import { requestConfirmation } from '../store/overlays';
+import { Button, Row, Text, useTheme } from '../ui';
 
 function StatusLine({ icon: Icon, tone, text }: { icon: LucideIcon; tone: Tone; text: string }) {
   const { colors } = useTheme();
