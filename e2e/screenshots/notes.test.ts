@@ -66,4 +66,15 @@ test('empty list and a refused note', async ({ agency, openPhone }) => {
   await expect(phone.getText('No shift to clock in to')).toBeVisible();
   await expect(phone.getButton('Discard')).toBeVisible();
   await captureScreen(phone, 'notes-refused');
+
+  const membership = agency.collections.memberships.doc(agency.worker.userId);
+  await membership.update({ role: 'admin' });
+  await phone.openTab('Agency');
+  await phone.pressButton(/^Account/);
+  await expect(phone.getText('Waiting at reception for the keys.')).toBeVisible();
+  await captureScreen(phone, 'notes-refused-account');
+
+  await membership.update({ status: 'deactivated' });
+  await expect(phone.getByRole('heading', 'No agency')).toBeVisible();
+  await captureScreen(phone, 'notes-refused-no-membership');
 });
