@@ -52,6 +52,20 @@ describe('for a worker', () => {
     expect(await fixture.readCollection('timesheetLines')).toEqual([line]);
   });
 
+  it('alerts the admins to the unassigned shifts', async () => {
+    await fixture.seedShift({ staffUserId: user.userId });
+
+    await deleteAccount(user);
+
+    expect(await fixture.readCollection('messages')).toMatchObject([
+      {
+        toUserId: fixture.owner.userId,
+        title: 'Sam Lee deleted their account',
+        body: expect.stringContaining('1 shift is now unassigned'),
+      },
+    ]);
+  });
+
   it('changes nothing while the worker is clocked in at any agency', async () => {
     const otherAgency = await fixture.createOtherAgency();
     await otherAgency.seedMember(user);
@@ -99,13 +113,45 @@ describe('for an owner', () => {
     expect(await readStatus(fixture, fixture.owner)).toBe('active');
   });
 
-  it('cancels an agency with no other active member, and its invites', async () => {
-    await fixture.callAs(fixture.owner, 'deactivateMember', { userId: fixture.worker.userId });
-    const { token } = await fixture.createInvite();
+  describe('with no other active member', () => {
+    let cancelSubscription;
+    beforeEach(async () => {
+      await fixture.callAs(fixture.owner, 'deactivateMember', { userId: fixture.worker.userId });
+      cancelSubscription = jest.spyOn(fixture.dependencies.billingService, 'cancelSubscription');
+    });
 
-    await deleteAccount(fixture.owner);
+    const updateAgency = (changes) =>
+      fixture.rootCollections.agencies.doc(fixture.agency.id).update(changes);
 
-    expect(await fixture.readAgency()).toMatchObject({ status: 'cancelled' });
-    await expect(fixture.call('getInvite', { token })).toBeRefused('invite_invalid');
+    it('cancels the agency and its invites', async () => {
+      const { token } = await fixture.createInvite();
+
+      await deleteAccount(fixture.owner);
+
+      expect(await fixture.readAgency()).toMatchObject({ status: 'cancelled' });
+      await expect(fixture.call('getInvite', { token })).toBeRefused('invite_invalid');
+    });
+
+    it.each([
+      [1, { status: 'active' }],
+      [1, { status: 'past_due' }],
+      [1, { requestedTier: 'large' }],
+      [0, { status: 'trial' }],
+    ])('sends %i billing cancellations for an agency with %j', async (expectedCount, changes) => {
+      await updateAgency(changes);
+
+      await deleteAccount(fixture.owner);
+
+      expect(cancelSubscription).toHaveBeenCalledTimes(expectedCount);
+    });
+
+    it('deletes the account when the billing service fails', async () => {
+      await updateAgency({ status: 'active' });
+      cancelSubscription.mockRejectedValue(new Error('ECONNREFUSED'));
+
+      await deleteAccount(fixture.owner);
+
+      expect((await fixture.auth.listUsers()).users).toEqual([]);
+    });
   });
 });

@@ -1,38 +1,15 @@
-import { MINUTE_MS, type Membership } from '@dutymark/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import { MINUTE_MS } from '@dutymark/domain';
 
 import { requireCaller } from '../platform/authorization';
-import { getAgencyCollections, getRootCollections } from '../platform/collections';
-import { getDocuments, requireDocument } from '../platform/documents';
-import type { AccountContext, AccountHandler } from '../platform/handler';
+import type { AccountHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
-import { prepareMemberRemoval } from '../team/prepareMemberRemoval';
 import { deleteAuthAccount, findAccount, isSignedInTo } from './authAccounts';
-import { prepareAgencyClosure } from './prepareAgencyClosure';
-import { queryMemberships } from './userRecords';
+import { deleteUserRecords } from './deleteUserRecords';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
 
-/** Does the reads for leaving the agency of `member`, and returns the writes. */
-async function prepareDeparture(
-  transaction: Transaction,
-  context: AccountContext,
-  member: Membership,
-): Promise<(() => void)[]> {
-  const { agencies } = getRootCollections(context.firestore);
-  const scope = {
-    ...context,
-    agency: await requireDocument(transaction, agencies.doc(member.agencyId)),
-    collections: getAgencyCollections(context.firestore, member.agencyId),
-  };
-  const writeRemoval = await prepareMemberRemoval(transaction, scope, member);
-  return member.isOwner
-    ? [writeRemoval, await prepareAgencyClosure(transaction, scope)]
-    : [writeRemoval];
-}
-
 export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, context) => {
-  const { auth, firestore } = context;
+  const { auth } = context;
   const caller = requireCaller(context.caller);
   const account = await findAccount(auth, { uid: caller.userId });
   if (account === undefined) {
@@ -46,16 +23,7 @@ export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, c
     );
   }
 
-  const { users } = getRootCollections(firestore);
-  await firestore.runTransaction(async (transaction) => {
-    const membershipsQuery = queryMemberships(firestore, account.uid, ['active', 'invited']);
-    const writes = [];
-    for (const member of getDocuments(await transaction.get(membershipsQuery))) {
-      writes.push(...(await prepareDeparture(transaction, context, member)));
-    }
-    writes.forEach((applyWrite) => applyWrite());
-    transaction.delete(users.doc(account.uid));
-  });
+  await deleteUserRecords(context, account.uid);
   // The account is deleted last, so its user can repeat the call after a failure.
   await deleteAuthAccount(auth, account.uid);
   return {};

@@ -10,5 +10,7 @@ export interface BillingService {
     tier: PlanTier,
     ownerEmail: string,
   ): Promise<SubscriptionOutcome>;
+  /** Called when the owner of `agency` deletes their account, which closes it. */
+  cancelSubscription(agency: Agency): Promise<void>;
   manageUrl(agency: Agency): Promise<string>;
 }

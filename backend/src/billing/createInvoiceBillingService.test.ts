@@ -32,6 +32,17 @@ it('refuses a request that cannot be emailed', async () => {
   await expect(requestPlan()).toBeRefused('billing_refused');
 });
 
+it('emails the operator a cancellation', async () => {
+  await fixture.dependencies.billingService.cancelSubscription(fixture.agency);
+
+  expect(fixture.emails).toMatchObject([
+    {
+      to: 'billing@example.com',
+      text: expect.stringContaining(`Stop invoicing agency ${fixture.agency.id}`),
+    },
+  ]);
+});
+
 it('returns the configured manageUrl', async () => {
   await expect(fixture.callAs(fixture.owner, 'getManageUrl')).resolves.toEqual({ manageUrl });
 });

@@ -6,7 +6,7 @@ import type { BillingService } from './billingService';
 
 interface InvoiceBillingOptions {
   mailer: Mailer;
-  /** The operator's address, which receives plan requests. */
+  /** The operator's address, which receives plan requests and cancellations. */
   billingEmail: string;
   manageUrl: string;
 }
@@ -36,5 +36,15 @@ export function createInvoiceBillingService({
       );
       return 'pending';
     },
+    cancelSubscription: (agency) =>
+      mailer.send(
+        renderEmail({
+          to: billingEmail,
+          subject: `Cancellation from ${agency.name}`,
+          heading: `${agency.name} has closed`,
+          paragraphs: [`The owner deleted their account. Stop invoicing agency ${agency.id}.`],
+          footer: 'Its plan is already cancelled in Dutymark. Ignore any open plan request.',
+        }),
+      ),
   };
 }

@@ -14,14 +14,14 @@ export async function prepareMemberRemoval(
   transaction: Transaction,
   scope: AgencyScope,
   member: Membership,
-): Promise<() => void> {
+): Promise<() => { unassignedCount: number }> {
   const unassignShifts = await prepareShiftRelease(transaction, scope, member);
   return () => {
-    unassignShifts();
     transaction.delete(getInviteReference(scope, member.userId));
     transaction.update(scope.collections.memberships.doc(member.userId), {
       status: 'deactivated',
       inviteExpiresAt: null,
     });
+    return { unassignedCount: unassignShifts() };
   };
 }

@@ -1,6 +1,6 @@
 import {
   getAssignmentChanges,
-  isShiftPending,
+  isShiftLocked,
   PENDING_STATUSES,
   type Membership,
 } from '@dutymark/domain';
@@ -13,13 +13,14 @@ import { writeShiftChanges } from '../shifts/writeShiftChanges';
 
 /**
  * Refuses with `member_clocked_in`, or returns a function that unassigns the member's pending
- * shifts. A shift that is missed or has an attendance report stays assigned, so it can be paid.
+ * shifts and returns their count. A shift that is missed or has an attendance report stays
+ * assigned, so it can be paid.
  */
 export async function prepareShiftRelease(
   transaction: Transaction,
   scope: AgencyScope,
   { userId }: Membership,
-): Promise<() => void> {
+): Promise<() => number> {
   const { collections, now } = scope;
   const openShiftsQuery = collections.shifts
     .where('staffUserId', '==', userId)
@@ -32,11 +33,11 @@ export async function prepareShiftRelease(
       `Member "${userId}" is clocked in to shift "${activeShift.id}".`,
     );
   }
+  const unlockedShifts = openShifts.filter((shift) => !isShiftLocked(shift, now));
   return () => {
-    for (const shift of openShifts) {
-      if (isShiftPending(shift, now) && !shift.hasAttendanceReport) {
-        writeShiftChanges(transaction, scope, shift, getAssignmentChanges(null, now));
-      }
+    for (const shift of unlockedShifts) {
+      writeShiftChanges(transaction, scope, shift, getAssignmentChanges(null, now));
     }
+    return unlockedShifts.length;
   };
 }

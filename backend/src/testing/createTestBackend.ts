@@ -27,6 +27,7 @@ export function createTestBackend(projectId = `demo-${randomUUID().slice(0, 18)}
     billingService: {
       getPlan: async (agency) => ({ status: agency.status, tier: agency.planTier }),
       startSubscription: async () => 'active',
+      cancelSubscription: async () => {},
       manageUrl: async () => 'https://billing.example.com',
     },
     linkConfig: {

@@ -49,6 +49,7 @@ export function createFakeBillingService(firestore: Firestore): FakeBillingServi
       }
       return outcome;
     },
+    cancelSubscription: (agency) => setPlan(agency.id, null),
     async manageUrl(agency) {
       await simulateRequest();
       return `${FUNCTIONS_URL}/serveDevBillingPage?agencyId=${agency.id}`;

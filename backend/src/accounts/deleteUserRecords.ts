@@ -1,0 +1,72 @@
+import { formatCount, type Membership } from '@dutymark/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { cancelSubscription } from '../billing/cancelSubscription';
+import { queueAdminAlerts } from '../messages/queueAdminAlerts';
+import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import { getDocuments, requireDocument } from '../platform/documents';
+import type { AccountContext, AgencyScope } from '../platform/handler';
+import { runTransaction } from '../platform/transactions';
+import { prepareMemberRemoval } from '../team/prepareMemberRemoval';
+import { prepareAgencyClosure } from './prepareAgencyClosure';
+import { queryMemberships } from './userRecords';
+
+interface MemberRemoval {
+  scope: AgencyScope;
+  member: Membership;
+  unassignedCount: number;
+}
+
+/** Does the reads for removing `member` from their agency; the returned function writes. */
+async function prepareRemoval(
+  transaction: Transaction,
+  context: AccountContext,
+  member: Membership,
+): Promise<() => MemberRemoval> {
+  const { agencies } = getRootCollections(context.firestore);
+  const scope = {
+    ...context,
+    agency: await requireDocument(transaction, agencies.doc(member.agencyId)),
+    collections: getAgencyCollections(context.firestore, member.agencyId),
+  };
+  const writeRemoval = await prepareMemberRemoval(transaction, scope, member);
+  const writeClosure = member.isOwner ? await prepareAgencyClosure(transaction, scope) : null;
+  return () => {
+    writeClosure?.();
+    return { scope, member, ...writeRemoval() };
+  };
+}
+
+/** An unassigned shift is never late or missed, so the admins get no other alert about it. */
+function sendUnassignmentAlert({ scope, member, unassignedCount }: MemberRemoval): Promise<void> {
+  return runTransaction(scope, (_transaction, queueMessage) =>
+    queueAdminAlerts(queueMessage, scope, {
+      topic: 'absence_alert',
+      title: `${member.name} deleted their account`,
+      body: `${formatCount(unassignedCount, 'shift is', 'shifts are')} now unassigned. Open Shifts to arrange cover.`,
+      shiftId: null,
+    }),
+  );
+}
+
+/** Deletes the profile of `userId` and deactivates every membership, or refuses and changes none. */
+export async function deleteUserRecords(context: AccountContext, userId: string): Promise<void> {
+  const { firestore } = context;
+  const removals = await firestore.runTransaction(async (transaction) => {
+    const membershipsQuery = queryMemberships(firestore, userId, ['active', 'invited']);
+    const writes = [];
+    for (const member of getDocuments(await transaction.get(membershipsQuery))) {
+      writes.push(await prepareRemoval(transaction, context, member));
+    }
+    transaction.delete(getRootCollections(firestore).users.doc(userId));
+    return writes.map((applyWrite) => applyWrite());
+  });
+
+  for (const removal of removals) {
+    if (removal.member.isOwner) {
+      await cancelSubscription(removal.scope);
+    } else if (removal.unassignedCount > 0) {
+      await sendUnassignmentAlert(removal);
+    }
+  }
+}
