@@ -6,7 +6,7 @@ import { App } from './App';
 import { HasMapsApiKeyContext } from './services/native/HasMapsApiKeyContext';
 import type { Services } from './services/services';
 
-/** The initial props that `SceneDelegate` and `MainActivity` pass to the root component. */
+/** The initial props that `AppDelegate` and `MainActivity` pass to the root component. */
 interface RootProps {
   hasMapsApiKey: boolean;
 }
