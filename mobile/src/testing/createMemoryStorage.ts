@@ -1,8 +1,9 @@
 export function createMemoryStorage() {
   const values = new Map();
   return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
+    values,
+    getItem: jest.fn(async (key) => values.get(key) ?? null),
+    setItem: jest.fn(async (key, value) => void values.set(key, value)),
     removeItem: async (key) => void values.delete(key),
   };
 }

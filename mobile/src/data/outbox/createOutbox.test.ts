@@ -1,11 +1,7 @@
+import { createMemoryStorage } from '../../testing/createMemoryStorage';
 import { AppError } from '../errors';
 import { createOutbox } from './createOutbox';
-import {
-  collectSentTexts,
-  createMemoryStorage,
-  submitNote,
-  typeDraft,
-} from './testing/outboxFixtures';
+import { collectSentTexts, submitNote, typeDraft } from './testing/outboxFixtures';
 
 jest.useFakeTimers();
 

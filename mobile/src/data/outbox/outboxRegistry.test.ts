@@ -1,6 +1,7 @@
+import { createMemoryStorage } from '../../testing/createMemoryStorage';
 import { createOutbox } from './createOutbox';
 import { deleteOutbox, getOutbox } from './outboxRegistry';
-import { collectSentTexts, createMemoryStorage, submitNote } from './testing/outboxFixtures';
+import { collectSentTexts, submitNote } from './testing/outboxFixtures';
 
 jest.useFakeTimers();
 

@@ -1,15 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-export function createMemoryStorage() {
-  const values = new Map();
-  return {
-    values,
-    getItem: jest.fn(async (key) => values.get(key) ?? null),
-    setItem: jest.fn(async (key, value) => void values.set(key, value)),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
-
 export function typeDraft(outbox, text, agencyId = 'agency-1') {
   const request = { agencyId, shiftId: 'shift-1', clientId: randomUUID(), deviceTime: 1, text };
   outbox.updateDraft({ request, shouldSubmitOnClose: true });
