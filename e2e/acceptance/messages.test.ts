@@ -76,7 +76,7 @@ test('Mark all read covers more unread messages than one page holds', async ({
   agency,
   openPhone,
 }) => {
-  await seedMessages(agency, agency.worker, Array(120).fill({}));
+  await seedMessages(agency, agency.worker, Array(220).fill({}));
   const phone = await openPhone(agency.worker);
   await phone.openTab('Inbox');
   await expect(phone.getText('99+ unread')).toBeVisible();

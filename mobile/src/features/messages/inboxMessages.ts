@@ -14,10 +14,12 @@ import { useState } from 'react';
 import { sendRequest } from '../../data/callFunction';
 import { useCurrentAgency, type CurrentAgency } from '../../data/currentAgency';
 import { getServerNow } from '../../data/serverTime';
-import { queryUnreadMessages } from '../../data/unreadMessages';
+import { MAX_UNREAD_COUNT, queryUnreadMessages } from '../../data/unreadMessages';
 import { useLiveQuery } from '../../data/useLiveQuery';
 
 const PAGE_SIZE = 30;
+// With the unread listener's own limit, Firestore would answer from that listener's partial view.
+const MARK_BATCH_SIZE = 2 * MAX_UNREAD_COUNT;
 
 /** The signed-in user's messages, newest first. Each page extends the live query. */
 export function useInboxMessages() {
@@ -51,7 +53,7 @@ export function markMessageRead({ collections }: CurrentAgency, messageId: strin
 }
 
 export async function markAllMessagesRead(currentAgency: CurrentAgency): Promise<void> {
-  const unreadQuery = queryUnreadMessages(currentAgency);
+  const unreadQuery = query(queryUnreadMessages(currentAgency), limit(MARK_BATCH_SIZE));
   const { docs } = await sendRequest(() => getDocsFromServer(unreadQuery));
   if (docs.length > 0) {
     const batch = writeBatch(unreadQuery.firestore);
