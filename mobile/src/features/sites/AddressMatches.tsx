@@ -45,7 +45,7 @@ export function AddressMatches({ query, hasPin, onSelect }: AddressMatchesProps)
           <ListRow
             key={label}
             title={label}
-            subtitle="Place the pin here"
+            subtitle={match.address ? undefined : 'Place the pin here'}
             leading={<IconTile icon={MapPin} />}
             onPress={() => onSelect(match, label)}
           />

@@ -74,7 +74,7 @@ export function SiteFormScreen({ navigation, route }: ScreenProps<'SiteForm'>) {
       footer={
         <>
           <FormError form={form} />
-          <Row gap="sm">
+          <Row gap="sm" canWrap>
             {site && <ArchiveSiteButton site={site} onArchived={() => navigation.goBack()} />}
             <Button label="Save site" isFlexible isBusy={isSubmitting} onPress={submitForm} />
           </Row>

@@ -2,9 +2,11 @@ import { formatCoordinates, formatDistance, type Coordinates } from '@dutymark/d
 import { spacing } from '@dutymark/theme';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GeofenceMap } from '../../components/GeofenceMap';
+import { HasMapsApiKeyContext } from '../../services/native/HasMapsApiKeyContext';
 import { showToast } from '../../store/overlays';
 import { Button, Card, Column, Field, IconTile, Row, Text, useTheme } from '../../ui';
 import { useCurrentLocation } from './useCurrentLocation';
@@ -20,18 +22,16 @@ interface SitePinCardProps {
 
 export function SitePinCard({ pin, radiusM, error, onChange }: SitePinCardProps) {
   const { colors } = useTheme();
+  const pinHint = use(HasMapsApiKeyContext)
+    ? 'Tap the map or drag the pin to fine-tune it.'
+    : 'To move the pin, use your location or paste coordinates into Address.';
   const { requestLocation, isLocating } = useCurrentLocation((fix) => {
     onChange(fix);
     showToast(`Pin placed, accurate to ${formatDistance(fix.accuracyM)}`);
   });
 
   return (
-    <Field
-      label="Pin"
-      isLabelHidden
-      error={error}
-      hint={pin ? 'Tap the map or drag the pin to fine-tune it.' : undefined}
-    >
+    <Field label="Pin" isLabelHidden error={error} hint={pin ? pinHint : undefined}>
       <Card isFlush>
         {pin ? (
           <GeofenceMap height={MAP_HEIGHT} geofence={{ ...pin, radiusM }} onPinChange={onChange} />
@@ -50,7 +50,7 @@ export function SitePinCard({ pin, radiusM, error, onChange }: SitePinCardProps)
           </Column>
         )}
         <Row justify="space-between" canWrap style={styles.footer}>
-          <Text variant="caption" tone="muted" isTabular>
+          <Text variant="caption" tone="muted" isTabular style={styles.coordinates}>
             {pin ? formatCoordinates(pin) : 'No coordinates'}
           </Text>
           <Button
@@ -68,5 +68,6 @@ export function SitePinCard({ pin, radiusM, error, onChange }: SitePinCardProps)
 
 const styles = StyleSheet.create({
   placeholder: { minHeight: 160, padding: spacing.xl },
+  coordinates: { marginVertical: spacing.sm },
   footer: { paddingHorizontal: spacing.lg },
 });

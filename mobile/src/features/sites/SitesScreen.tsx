@@ -4,10 +4,11 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { QueryView } from '../../components/QueryView';
+import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { useSites } from '../../data/sites';
+import { useIsReadOnly } from '../../data/useIsReadOnly';
 import type { ScreenProps } from '../../routes';
 import {
-  Badge,
   EmptyState,
   GroupedList,
   IconButton,
@@ -26,6 +27,7 @@ function groupSites(sites: Site[]) {
 
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
   const sitesResult = useSites();
+  const isReadOnly = useIsReadOnly();
   const addSiteAction = {
     label: 'Add a site',
     icon: Plus,
@@ -45,11 +47,12 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
         {(sites) => (
           <GroupedList
             sections={groupSites(sites)}
+            header={isReadOnly && <ReadOnlyBanner />}
             onRefresh={sitesResult.refetch}
             renderItem={(site) => (
               <ListRow
                 title={site.name}
-                subtitle={site.address}
+                subtitle={`${site.address} · ${formatDistance(site.radiusM)} radius`}
                 leading={
                   site.archived ? (
                     <IconTile icon={Archive} tone="neutral" />
@@ -57,7 +60,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>) {
                     <IconTile icon={Building2} />
                   )
                 }
-                trailing={<Badge tone="neutral" label={formatDistance(site.radiusM)} />}
+
                 onPress={() => navigation.navigate('SiteForm', { siteId: site.id })}
               />
             )}
