@@ -1,4 +1,4 @@
-import { formatCount, formatTimezoneCity, PLAN_TIER_LABELS } from '@dutymark/domain';
+import { formatCount, PLAN_TIER_LABELS } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -11,6 +11,7 @@ import { AgencySwitcherSheet } from '../../components/AgencySwitcherSheet';
 import { PlanBadge } from '../../components/PlanBadge';
 import { PlanWarningBanner } from '../../components/PlanWarningBanner';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
+import { useOwnMemberships } from '../../data/agencies';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useSites } from '../../data/sites';
 import {
@@ -29,6 +30,7 @@ export function AgencyScreen() {
   const navigation = useNavigation();
   const { agency, member } = useCurrentAgency();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
+  const agencyCount = useOwnMemberships(member.userId).data?.length ?? 1;
   const siteCount = useSites().data?.filter(({ archived }) => !archived).length ?? 0;
 
   return (
@@ -38,11 +40,13 @@ export function AgencyScreen() {
           title="Agency"
           caption={agency.name}
           actions={
-            <IconButton
-              label="Switch agency"
-              icon={ArrowLeftRight}
-              onPress={() => setIsSwitcherOpen(true)}
-            />
+            agencyCount > 1 && (
+              <IconButton
+                label="Switch agency"
+                icon={ArrowLeftRight}
+                onPress={() => setIsSwitcherOpen(true)}
+              />
+            )
           }
         />
       }
@@ -75,7 +79,7 @@ export function AgencyScreen() {
           />
           <ListRow
             title="Settings"
-            subtitle={`Agency name · ${formatTimezoneCity(agency.timezone)} time`}
+            subtitle="Name and time zone"
             leading={<IconTile icon={Settings} />}
             onPress={() => navigation.navigate('AgencySettings')}
           />
