@@ -87,3 +87,15 @@ test('loads further pages as the list scrolls', async ({ agency, openPhone, serv
     await expect(phone.getByRole('heading', 'Monday 4 January')).toBeVisible({ timeout: 500 });
   }).toPass();
 });
+
+test('shows one stale banner when a refresh fails offline', async ({ agency, openPhone }) => {
+  await agency.clockIn((await agency.seedShift()).id);
+  const phone = await openPhone(agency.owner);
+  await openAuditLog(phone);
+  await expect(phone.getButton(/· record 1/)).toBeVisible();
+
+  await phone.setState({ isOnline: false });
+  await phone.returnToForeground();
+
+  await expect(phone.getByRole('alert')).toHaveText(['You’re offline. Last updated just now.']);
+});

@@ -129,3 +129,20 @@ test('leads through adding the first site to the shift form', async ({ agency })
 
   await expect(phone.getButton('Site: Elm Lodge')).toBeVisible();
 });
+
+test('starts a new shift at the site of the filter', async ({ agency }) => {
+  await agency.seedSite({ name: 'Elm Lodge' });
+  await phone.pressButton('All sites');
+  await phone.getByRole('radio', 'Elm Lodge').click();
+
+  await phone.pressButton('New shift');
+
+  await expect(phone.getButton('Site: Elm Lodge')).toBeVisible();
+});
+
+test('gives each day a 44 pt target in a 320 pt window', async () => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+
+  const getDayWidth = async () => (await phone.getByRole('radio', /^Monday/).boundingBox())?.width;
+  await expect.poll(getDayWidth).toBeGreaterThanOrEqual(44);
+});

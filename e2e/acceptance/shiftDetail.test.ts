@@ -72,3 +72,41 @@ test('tells a worker when the open shift stops being theirs', async ({ agency, o
 
   await expect(phone.getText('Shift no longer available')).toBeVisible();
 });
+
+test('offers a call and a reassignment for a late shift', async ({ agency, openPhone }) => {
+  await seedNamedShift(agency, 'Amara Obi', '08:00', '16:00');
+  const phone = await openPhone(agency.owner);
+
+  await openShiftDetail(phone);
+
+  await expect(phone.getButton('Call Amara Obi')).toBeVisible();
+  await expect(phone.getButton('Find cover')).toBeVisible();
+});
+
+test('links to the notes of a shift whose report was rejected', async ({ agency, openPhone }) => {
+  const { id: shiftId } = await agency.seedShift({ hasAttendanceReport: true });
+  const note = { shiftId, clientId: randomUUID(), text: 'Handover done.', deviceTime: 0 };
+  await agency.callAs(agency.worker, 'addNote', note);
+  await agency.collections.shifts.doc(shiftId).update({ hasAttendanceReport: false });
+  const phone = await openPhone(agency.owner);
+
+  await openShiftDetail(phone);
+
+  await expect(phone.getButton('Notes')).toBeVisible();
+});
+
+test('states that a missed shift pays nothing before its approval', async ({
+  agency,
+  openPhone,
+  server,
+}) => {
+  await agency.seedShift();
+  await server.setTime('2027-01-12T17:31');
+  await server.runJobs();
+  const phone = await openPhone(agency.owner);
+
+  await openShiftDetail(phone);
+
+  await expect(phone.getByRole('group', 'Verified 0h')).toBeVisible();
+  await expect(phone.getButton('Approve 0h')).toBeVisible();
+});

@@ -1,10 +1,10 @@
 import { expect, test } from '../support/fixtures';
+import { openSites } from '../support/siteSteps';
 
 let phone;
 test.beforeEach(async ({ agency, openPhone }) => {
   phone = await openPhone(agency.owner);
-  await phone.openTab('Agency');
-  await phone.pressButton(/^Sites/);
+  await openSites(phone);
 });
 
 async function fillNewSite(address) {

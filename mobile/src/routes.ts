@@ -46,7 +46,13 @@ export type StackParams = {
   Member: { userId: string };
   ReviewTimeRequest: { timeRequestId: string };
   ShiftForm:
-    | { shiftId?: string; duplicateShiftId?: string; date?: LocalDate; staffUserId?: string }
+    | {
+        shiftId?: string;
+        duplicateShiftId?: string;
+        date?: LocalDate;
+        siteId?: string;
+        staffUserId?: string;
+      }
     | undefined;
   SiteForm: { siteId?: string } | undefined;
   Sites: undefined;

@@ -19,7 +19,10 @@ export interface ShiftSheetProps {
   onClose: () => void;
 }
 
-/** Assigns, offers or unassigns `shift` as soon as an option is pressed. */
+/**
+ * Assigns, offers or unassigns `shift` as soon as an option is pressed. It reads every membership,
+ * so mount it only when it first opens.
+ */
 export function AssignShiftSheet({ shift, isOpen, onClose }: ShiftSheetProps) {
   const { colors } = useTheme();
   const { timeFormat } = useCurrentAgency();

@@ -5,13 +5,12 @@ import {
   type AttendanceReport,
   type Shift,
 } from '@dutymark/domain';
-import { doc } from 'firebase/firestore';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Hand from 'lucide-react-native/icons/hand';
 import LogOut from 'lucide-react-native/icons/log-out';
 
 import { useCurrentAgency } from '../data/currentAgency';
-import { useLiveQuery } from '../data/useLiveQuery';
+import { useMember } from '../data/useMember';
 import { Badge, Banner, Card, Column, IconTile, Row, Text } from '../ui';
 import { RejectReportButton } from './RejectReportButton';
 
@@ -23,12 +22,8 @@ const REPORT_STYLES = {
 
 /** After a reassignment, the shift no longer holds the author's name. */
 function useAuthorName({ staffUserId }: AttendanceReport, shift: Shift): string {
-  const { agency, collections } = useCurrentAgency();
   const isAssignee = shift.staffUserId === staffUserId;
-  const { data: author } = useLiveQuery({
-    key: ['reportAuthor', agency.id, staffUserId],
-    source: isAssignee ? null : doc(collections.memberships, staffUserId),
-  });
+  const { data: author } = useMember(isAssignee ? null : staffUserId);
   return (isAssignee ? shift.staffName : author?.name) ?? 'Staff member';
 }
 

@@ -1,22 +1,17 @@
+import type { Membership } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 
-import { useMembers } from '../data/members';
 import { useServices } from '../services/ServicesContext';
 import { showToast } from '../store/overlays';
 import { IconButton, Row } from '../ui';
 import { buildPhoneUrl } from './buildPhoneUrl';
 
-/** Call and message buttons for one member. Only admins can read the phone number. */
-export function ContactButtons({ userId }: { userId: string }) {
+export function ContactButtons({ member }: { member: Membership }) {
   const navigation = useNavigation();
   const { links } = useServices();
-  const member = useMembers().data?.find(({ id }) => id === userId);
-  if (member === undefined) {
-    return null;
-  }
-  const { name, phone, status } = member;
+  const { userId, name, phone, status } = member;
 
   function startCall(): void {
     if (phone === null) {

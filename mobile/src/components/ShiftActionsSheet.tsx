@@ -1,18 +1,24 @@
-import { formatShiftSummary, isAssigned, isShiftLocked, isShiftPending } from '@dutymark/domain';
+import {
+  formatShiftSummary,
+  isAssigned,
+  isShiftLocked,
+  isShiftPending,
+  type Shift,
+} from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState } from 'react';
 
 import { useCurrentAgency } from '../data/currentAgency';
 import { useNowSelector } from '../data/serverTime';
 import { Avatar, Banner, IconTile, ListRow, RowGroup, Sheet } from '../ui';
+import { AssigneeContactButtons } from './AssigneeContactButtons';
 import { AssignShiftSheet, type ShiftSheetProps } from './AssignShiftSheet';
 import { CancelShiftRow } from './CancelShiftRow';
-import { ContactButtons } from './ContactButtons';
+import { useSheetItem } from './useSheetItem';
 
 interface ShiftActionsSheetProps extends ShiftSheetProps {
   /** Adds a row that opens Shift detail. */
@@ -30,11 +36,11 @@ export function ShiftActionsSheet({
   const { timeFormat } = useCurrentAgency();
   const isEditable = useNowSelector((now) => isShiftPending(shift, now));
   const isLocked = useNowSelector((now) => isShiftLocked(shift, now));
-  const [isAssignSheetOpen, setIsAssignSheetOpen] = useState(false);
+  const assignSheet = useSheetItem<Shift>();
 
   function openAssignSheet(): void {
     onClose();
-    setIsAssignSheetOpen(true);
+    assignSheet.openSheet(shift);
   }
 
   return (
@@ -57,7 +63,7 @@ export function ShiftActionsSheet({
             <ListRow
               title={shift.staffName}
               leading={<Avatar name={shift.staffName} />}
-              actions={<ContactButtons userId={shift.staffUserId} />}
+              actions={<AssigneeContactButtons shift={shift} />}
             />
           )}
           {hasDetailsLink && (
@@ -92,11 +98,7 @@ export function ShiftActionsSheet({
           )}
         </RowGroup>
       </Sheet>
-      <AssignShiftSheet
-        shift={shift}
-        isOpen={isAssignSheetOpen}
-        onClose={() => setIsAssignSheetOpen(false)}
-      />
+      {assignSheet.item && <AssignShiftSheet shift={shift} {...assignSheet.sheetProps} />}
     </>
   );
 }

@@ -25,7 +25,7 @@ function AdminActions({ lines, payableMin, pendingRequest }: ShiftHours) {
   }
 
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" canWrap>
       <Button
         label={line.status === 'draft' ? 'Add adjustment' : 'Add correction'}
         variant="secondary"
@@ -44,7 +44,7 @@ function AdminActions({ lines, payableMin, pendingRequest }: ShiftHours) {
       )}
       {!pendingRequest && draftLines.length > 0 && (
         <Button
-          label="Approve"
+          label={payableMin === 0 ? 'Approve 0h' : 'Approve'}
           isFlexible
           isBusy={progress !== null}
           onPress={() => approveLines(draftLines)}

@@ -1,27 +1,24 @@
-import {
-  formatLocalDate,
-  getLocalDate,
-  type ClockEvent,
-  type DateRange,
-  type Membership,
-} from '@dutymark/domain';
+import { formatLocalDate, getLocalDate, type ClockEvent, type DateRange } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { groupBy, keyBy } from 'es-toolkit';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useMemo, type ReactNode } from 'react';
 
 import { ClockEventSheet } from '../../components/ClockEventSheet';
-import { LoadError, StaleBanner } from '../../components/QueryView';
+import { ListFallback } from '../../components/ListFallback';
+import { StaleBanner } from '../../components/QueryView';
 import { useSheetItem } from '../../components/useSheetItem';
+import { combineResults } from '../../data/combineResults';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { Button, Column, EmptyState, GroupedList, RowsSkeleton } from '../../ui';
+import { useMembers } from '../../data/members';
+import { Button, EmptyState, GroupedList } from '../../ui';
 import { AuditEventRow } from './AuditEventRow';
 import { useAuditEvents } from './useAuditEvents';
 
 interface AuditEventListProps {
   period: DateRange;
   staffUserId: string | null;
-  members: Membership[];
+
   /** Stays mounted while the events load or fail, so the filters remain usable. */
   header: ReactNode;
 }
@@ -35,29 +32,34 @@ function groupEventsByDate(events: ClockEvent[], timezone: string) {
   }));
 }
 
-export function AuditEventList({ period, staffUserId, members, header }: AuditEventListProps) {
+export function AuditEventList({ period, staffUserId, header }: AuditEventListProps) {
   const navigation = useNavigation();
   const { timezone } = useCurrentAgency().agency;
   const eventsQuery = useAuditEvents(period, staffUserId);
-  const { data: events, error, dataUpdatedAt: updatedAt } = eventsQuery;
+  const { data, error, dataUpdatedAt: updatedAt, isFetchNextPageError } = eventsQuery;
+  const result = combineResults({
+    members: useMembers(),
+    events: {
+      data,
+      error: isFetchNextPageError ? null : error,
+      updatedAt,
+      refetch: () => void eventsQuery.refetch(),
+    },
+  });
+  const { events, members } = result.data ?? {};
   const { item: selectedEvent, openSheet, sheetProps } = useSheetItem<ClockEvent>();
   const sections = useMemo(() => groupEventsByDate(events ?? [], timezone), [events, timezone]);
-  const membersById = useMemo(() => keyBy(members, ({ userId }) => userId), [members]);
+  const membersById = useMemo(() => keyBy(members ?? [], ({ userId }) => userId), [members]);
 
   const getStaffName = (userId: string) => membersById[userId]?.name ?? 'Former staff member';
-  const refetch = () => void eventsQuery.refetch();
   const fetchNextPage = () => void eventsQuery.fetchNextPage({ cancelRefetch: false });
 
   function renderFooter() {
-    if (eventsQuery.isLoadingError || eventsQuery.isFetchNextPageError) {
-      return <LoadError error={error} onRetry={events ? fetchNextPage : refetch} />;
+    if (events === undefined) {
+      return <ListFallback result={result} />;
     }
-    if (events === undefined || eventsQuery.hasNextPage) {
-      return (
-        <Column accessible role="progressbar" aria-label="Loading">
-          <RowsSkeleton rowCount={3} />
-        </Column>
-      );
+    if (eventsQuery.hasNextPage) {
+      return <ListFallback result={{ error, refetch: fetchNextPage }} />;
     }
     const subject =
       staffUserId === null ? 'Nobody clocked' : `${getStaffName(staffUserId)} didn’t clock`;
@@ -83,9 +85,7 @@ export function AuditEventList({ period, staffUserId, members, header }: AuditEv
         )}
         header={
           <>
-            {eventsQuery.isRefetchError && (
-              <StaleBanner result={{ data: events, error, updatedAt, refetch }} />
-            )}
+            {events && result.error && <StaleBanner result={{ ...result, updatedAt }} />}
             {header}
           </>
         }

@@ -1,9 +1,10 @@
-import { buildPayPeriod, getWeekRange, type Membership } from '@dutymark/domain';
+import { buildPayPeriod, getWeekRange } from '@dutymark/domain';
+import { spacing } from '@dutymark/theme';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PeriodPicker } from '../../components/PeriodPicker';
-import { QueryView } from '../../components/QueryView';
 import { StaffFilterChip } from '../../components/StaffFilterChip';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useToday } from '../../data/currentAgency';
@@ -19,7 +20,7 @@ import { ChainVerificationCard } from './ChainVerificationCard';
 export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
   const { share } = useServices();
   const today = useToday();
-  const membersResult = useMembers();
+  const members = useMembers().data;
   const [period, setPeriod] = useState(() => buildPayPeriod(getWeekRange(today)));
   const [staffUserId, setStaffUserId] = useState(route.params?.staffUserId ?? null);
   const exportAuditLog = useCallable('exportAuditLog');
@@ -28,24 +29,24 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
     await share.shareCsv(await exportAuditLog({ fromDate, toDate, staffUserId }));
   });
 
-  function renderHeader(members: Membership[]) {
-    return (
-      <>
-        <Card>
-          <PeriodPicker period={period} onChange={setPeriod} />
-        </Card>
-        <ChipRow>
-          <StaffFilterChip staffUserId={staffUserId} onChange={setStaffUserId} />
-        </ChipRow>
+  const listHeader = (
+    <>
+      <Card style={styles.periodCard}>
+        <PeriodPicker period={period} onChange={setPeriod} />
+      </Card>
+      <ChipRow>
+        <StaffFilterChip staffUserId={staffUserId} onChange={setStaffUserId} />
+      </ChipRow>
+      {members && (
         <ChainVerificationCard
           key={staffUserId}
           members={members.filter(({ userId }) => staffUserId === null || userId === staffUserId)}
           actionLabel={staffUserId === null ? 'Verify everyone' : 'Verify their records'}
         />
-        <TimezoneNote />
-      </>
-    );
-  }
+      )}
+      <TimezoneNote />
+    </>
+  );
 
   return (
     <Screen
@@ -63,16 +64,11 @@ export function AuditLogScreen({ route }: ScreenProps<'AuditLog'>) {
         />
       }
     >
-      <QueryView result={membersResult}>
-        {(members) => (
-          <AuditEventList
-            period={period}
-            staffUserId={staffUserId}
-            members={members}
-            header={renderHeader(members)}
-          />
-        )}
-      </QueryView>
+      <AuditEventList period={period} staffUserId={staffUserId} header={listHeader} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  periodCard: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -59,16 +59,18 @@ export function DashboardList({ shifts, onRefresh }: { shifts: Shift[]; onRefres
             selectedStatus={selectedStatus}
             onSelect={setSelectedStatus}
           />
-          <ChipRow>
-            {[{ id: null, name: 'All sites' }, ...sites].map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                isSelected={id === siteId}
-                onPress={() => setSelectedSiteId(id)}
-              />
-            ))}
-          </ChipRow>
+          {sites.length > 1 && (
+            <ChipRow>
+              {[{ id: null, name: 'All sites' }, ...sites].map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  label={name}
+                  isSelected={id === siteId}
+                  onPress={() => setSelectedSiteId(id)}
+                />
+              ))}
+            </ChipRow>
+          )}
           <TimezoneNote />
         </>
       )}

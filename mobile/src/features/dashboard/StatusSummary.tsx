@@ -3,9 +3,9 @@ import { radii, sizes, spacing } from '@dutymark/theme';
 import { StyleSheet, View } from 'react-native';
 
 import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { Card, Row, Text, Touchable, useTheme } from '../../ui';
 import type { ShiftGroup } from './shiftGroups';
-import { useIsCompactWidth } from './useIsCompactWidth';
 
 const STATUSES: ShiftStatus[] = ['late', 'clocked_in', 'scheduled', 'completed', 'missed'];
 

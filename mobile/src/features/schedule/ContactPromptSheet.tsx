@@ -1,3 +1,4 @@
+import type { Membership } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
@@ -18,6 +19,18 @@ function useIsComposerFocused(): boolean {
   );
 }
 
+function ContactRow({ member }: { member: Membership }) {
+  const { name, phone, status } = member;
+  return (
+    <ListRow
+      title={name}
+      subtitle={status === 'invited' ? 'Hasn’t joined the app yet' : (phone ?? 'No phone number')}
+      leading={<Avatar name={name} />}
+      actions={<ContactButtons member={member} />}
+    />
+  );
+}
+
 function ContactList({ userIds }: { userIds: string[] }) {
   const members = useMembers().data?.filter(({ userId }) => userIds.includes(userId));
   if (members === undefined) {
@@ -25,16 +38,8 @@ function ContactList({ userIds }: { userIds: string[] }) {
   }
   return (
     <RowGroup>
-      {members.map(({ userId, name, phone, status }) => (
-        <ListRow
-          key={userId}
-          title={name}
-          subtitle={
-            status === 'invited' ? 'Hasn’t joined the app yet' : (phone ?? 'No phone number')
-          }
-          leading={<Avatar name={name} />}
-          actions={<ContactButtons userId={userId} />}
-        />
+      {members.map((member) => (
+        <ContactRow key={member.userId} member={member} />
       ))}
     </RowGroup>
   );

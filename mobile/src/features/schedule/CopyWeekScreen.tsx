@@ -3,6 +3,7 @@ import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
 
+import { ListFallback } from '../../components/ListFallback';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useAction } from '../../data/useAction';
@@ -21,7 +22,6 @@ import {
   Separator,
   Text,
 } from '../../ui';
-import { RowsPlaceholder } from './RowsPlaceholder';
 import { useCloseToSchedule } from './useCloseToSchedule';
 import { useWeekCopyPreview, type WeekPair } from './useWeekCopyPreview';
 import { WeekCopyProgress } from './WeekCopyProgress';
@@ -113,7 +113,7 @@ export function CopyWeekScreen({ route }: ScreenProps<'CopyWeek'>) {
               message="That week has no shifts. Choose another week to copy from."
             />
           ) : (
-            <RowsPlaceholder error={error} onRetry={() => void refetch()} />
+            <ListFallback result={{ error, refetch }} />
           )
         }
       />

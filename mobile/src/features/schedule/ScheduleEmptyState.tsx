@@ -3,9 +3,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 
+import { ListFallback } from '../../components/ListFallback';
 import type { LiveResult } from '../../data/useLiveQuery';
 import { EmptyState } from '../../ui';
-import { RowsPlaceholder } from './RowsPlaceholder';
 
 interface ScheduleEmptyStateProps {
   date: LocalDate;
@@ -22,7 +22,7 @@ export function ScheduleEmptyState({
   onClearFilter,
 }: ScheduleEmptyStateProps) {
   if (result.data === undefined) {
-    return <RowsPlaceholder error={result.error} onRetry={result.refetch} />;
+    return <ListFallback result={result} />;
   }
   if (result.data.some(({ workDate }) => workDate === date)) {
     return (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { AssigneeAvatar } from '../../components/AssigneeAvatar';
 import { ShiftStatusBadge } from '../../components/ShiftBadges';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useNowSelector } from '../../data/serverTime';
 import { Badge, Button, IconTile, ListRow, useTheme } from '../../ui';
@@ -43,6 +44,7 @@ interface ScheduleRowProps extends ShiftIndicatorProps {
 
 export function ScheduleRow({ shift, isInvitePending, onPress, onAssignPress }: ScheduleRowProps) {
   const times = formatTimeRange(shift, useCurrentAgency().timeFormat);
+  const isCompact = useIsCompactWidth();
   if (shift.status === 'cancelled') {
     return (
       <ListRow
@@ -60,7 +62,7 @@ export function ScheduleRow({ shift, isInvitePending, onPress, onAssignPress }: 
       <ListRow
         title={times}
         subtitle={shift.isOffered ? `${shift.siteName} · offered to staff` : shift.siteName}
-        leading={<AssigneeAvatar shift={shift} />}
+        leading={!isCompact && <AssigneeAvatar shift={shift} />}
         actions={
           <Button
             label="Assign"

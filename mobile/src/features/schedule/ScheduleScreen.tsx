@@ -1,7 +1,6 @@
 import {
   addDays,
   formatCount,
-  formatDateRange,
   formatDuration,
   formatLocalDate,
   getWeekRange,
@@ -19,34 +18,22 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssignShiftSheet } from '../../components/AssignShiftSheet';
-import { formatWeekName } from '../../components/formatWeekName';
 import { StaleBanner } from '../../components/QueryView';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { ShiftActionsSheet } from '../../components/ShiftActionsSheet';
-import { SiteFilterChip } from '../../components/SiteFilterChip';
-import { StaffFilterChip } from '../../components/StaffFilterChip';
+import { EMPTY_FILTER, filterRecords } from '../../components/recordFilter';
+import { StaffAndSiteChips } from '../../components/StaffAndSiteChips';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { useMembers } from '../../data/members';
 import { usePeriodRecords } from '../../data/periodRecords';
 import type { AdminTabParams, ScreenProps } from '../../routes';
-import {
-  Card,
-  Chip,
-  ChipRow,
-  GroupedList,
-  IconButton,
-  Pager,
-  Row,
-  Screen,
-  Text,
-  TitleBar,
-} from '../../ui';
+import { Chip, ChipRow, GroupedList, IconButton, Row, Screen, Text, TitleBar } from '../../ui';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
 import { ScheduleRow } from './ScheduleRow';
-import { buildScheduleSections, EMPTY_FILTER, filterShifts } from './scheduleSections';
-import { WeekStrip } from './WeekStrip';
+import { buildScheduleSections } from './scheduleSections';
+import { WeekPicker } from './WeekPicker';
 
 type ScheduleScreenProps = CompositeScreenProps<
   BottomTabScreenProps<AdminTabParams, 'ShiftsTab'>,
@@ -75,7 +62,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
   const actionsSheet = useSheetItem<Shift>();
   const assignSheet = useSheetItem<Shift>();
 
-  const weekShifts = filterShifts(result.data ?? [], filter);
+  const weekShifts = filterRecords(result.data ?? [], filter);
   const dayShifts = weekShifts.filter(({ workDate }) => workDate === date);
   const getLatestRevision = (shift: Shift) =>
     result.data?.find(({ id }) => id === shift.id) ?? shift;
@@ -83,7 +70,11 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
   const selectDate = (selectedDate: LocalDate) =>
     navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });
   const openShiftForm = () =>
-    navigation.navigate('ShiftForm', { date, staffUserId: filter.staffUserId ?? undefined });
+    navigation.navigate('ShiftForm', {
+      date,
+      siteId: filter.siteId ?? undefined,
+      staffUserId: filter.staffUserId ?? undefined,
+    });
 
   function openWeekCopy(): void {
     // An empty week is the likely target of the copy, not its source.
@@ -95,24 +86,9 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
     <>
       {result.data && result.error && <StaleBanner result={result} />}
       <ReadOnlyBanner />
-      <Card gap="xs">
-        <Pager
-          title={formatWeekName(date, today)}
-          unitName="week"
-          onPrevious={() => selectDate(addDays(date, -7))}
-          onNext={() => selectDate(addDays(date, 7))}
-        />
-        <WeekStrip selectedDate={date} weekShifts={weekShifts} onSelect={selectDate} />
-      </Card>
+      <WeekPicker selectedDate={date} weekShifts={weekShifts} onSelect={selectDate} />
       <ChipRow>
-        <SiteFilterChip
-          siteId={filter.siteId}
-          onChange={(siteId) => setFilter({ ...filter, siteId })}
-        />
-        <StaffFilterChip
-          staffUserId={filter.staffUserId}
-          onChange={(staffUserId) => setFilter({ ...filter, staffUserId })}
-        />
+        <StaffAndSiteChips filter={filter} onChange={setFilter} />
         {week.fromDate !== getWeekStart(today) && (
           <Chip label="Back to today" onPress={() => selectDate(today)} />
         )}
@@ -132,7 +108,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
       header={
         <TitleBar
           title="Shifts"
-          caption={formatDateRange(week)}
+          caption={formatLocalDate(date, 'month')}
           actions={
             <>
               <IconButton label="Copy week" icon={Copy} onPress={openWeekCopy} />

@@ -158,7 +158,7 @@ export function ShiftForm({ title, sites, members, ...initialProps }: ShiftFormP
           name="instructions"
           label="Instructions"
           placeholder="Optional"
-          hint="All staff can read these while the shift is on offer."
+          hint="The worker sees these. If you offer the shift, all staff do."
           multiline
         />
         <RowGroup>

@@ -72,7 +72,7 @@ function ShiftFormLoader({
   const editedShift = params.shiftId && shift ? shift : undefined;
   const template = shift ?? {
     ...getDefaultInterval(params.date ?? today, timezone, getServerNow()),
-    siteId: '',
+    siteId: params.siteId ?? '',
     staffUserId: params.staffUserId ?? null,
     isOffered: false,
     unpaidBreakMin: 0,

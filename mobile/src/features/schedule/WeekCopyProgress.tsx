@@ -1,9 +1,9 @@
 import { getWeekRange, type LocalDate } from '@dutymark/domain';
 import { useState } from 'react';
 
+import { CountProgress } from '../../components/CountProgress';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { usePeriodRecords } from '../../data/periodRecords';
-import { ProgressBar } from '../../ui';
 
 interface WeekCopyProgressProps {
   targetWeekStart: LocalDate;
@@ -20,5 +20,5 @@ export function WeekCopyProgress({ targetWeekStart, plannedCount }: WeekCopyProg
     setInitialCount(shiftCount);
   }
   const copiedCount = (shiftCount ?? 0) - (initialCount ?? 0);
-  return <ProgressBar label="Copying shifts" fraction={copiedCount / Math.max(plannedCount, 1)} />;
+  return <CountProgress label="Copying" processedCount={copiedCount} totalCount={plannedCount} />;
 }

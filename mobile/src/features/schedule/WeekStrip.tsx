@@ -26,6 +26,7 @@ function DayButton({ date, isSelected, vacancyCount, onPress }: DayButtonProps) 
   const { colors } = useTheme();
   const isToday = date === useToday();
   const selectedColor = isSelected ? colors.onAccent : undefined;
+  const dotColor = selectedColor ?? colors.tones.warning.graphic;
   const vacancyText = vacancyCount > 0 ? `, ${vacancyCount} to fill` : '';
   return (
     <Touchable
@@ -46,9 +47,7 @@ function DayButton({ date, isSelected, vacancyCount, onPress }: DayButtonProps) 
       >
         {formatLocalDate(date, 'dayOfMonth')}
       </Text>
-      <View
-        style={[styles.dot, vacancyCount > 0 && { backgroundColor: colors.tones.warning.graphic }]}
-      />
+      <View style={[styles.dot, vacancyCount > 0 && { backgroundColor: dotColor }]} />
     </Touchable>
   );
 }
@@ -88,7 +87,7 @@ export function WeekStrip({ selectedDate, weekShifts, onSelect }: WeekStripProps
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.sm, marginBottom: -spacing.sm },
+  strip: { marginHorizontal: -spacing.md, marginBottom: -spacing.sm },
   day: { flex: 1, alignItems: 'center', paddingVertical: 6, borderRadius: radii.control },
   dot: { width: 7, height: 7, marginTop: 2, borderRadius: radii.pill },
 });

@@ -9,22 +9,6 @@ import { groupBy, partition, sortBy } from 'es-toolkit';
 
 import type { ListSection } from '../../ui';
 
-/** A null field matches every shift. */
-export interface ScheduleFilter {
-  siteId: string | null;
-  staffUserId: string | null;
-}
-
-export const EMPTY_FILTER: ScheduleFilter = { siteId: null, staffUserId: null };
-
-export function filterShifts(shifts: Shift[], { siteId, staffUserId }: ScheduleFilter): Shift[] {
-  return shifts.filter(
-    (shift) =>
-      (siteId === null || shift.siteId === siteId) &&
-      (staffUserId === null || shift.staffUserId === staffUserId),
-  );
-}
-
 /** Whether `shift` has not ended and nobody is expected to work it. */
 export function needsAssignee(shift: Shift, now: number): boolean {
   return (

@@ -33,11 +33,12 @@ export function buildWeekCopySections(
   return [
     {
       key: 'conflicts',
-      title: `Will be left unassigned · ${summary.conflicts.length}`,
+      title: 'Will need cover',
+      detail: formatCount(summary.conflicts.length, 'shift'),
       items: summary.conflicts.map((conflict) => ({
         id: conflict.id,
         title: `${conflict.staffName} ${CONFLICT_TEXT[conflict.reason]}`,
-        subtitle: `${conflict.siteName} · ${formatTimeRange(conflict, timeFormat)}`,
+        subtitle: `${conflict.siteName} · ${formatTimeRange(conflict, timeFormat)}\nCopied as unassigned`,
         leading: <DateBlock date={conflict.workDate} />,
       })),
     },

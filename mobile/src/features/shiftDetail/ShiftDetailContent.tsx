@@ -45,7 +45,7 @@ export function ShiftDetailContent({ shift }: { shift: Shift }) {
       <AttendanceReportList shift={shift} />
       {renderAuditTrail()}
       <ShiftHoursSection shift={shift} />
-      <ShiftInformation shift={shift} site={site} />
+      <ShiftInformation shift={shift} site={site} hasNotes={Boolean(records?.notes.length)} />
       <TimezoneNote />
     </>
   );

@@ -21,7 +21,7 @@ import {
   ScrollContent,
   Skeleton,
 } from '../../ui';
-import { AssignShiftButton } from './AssignShiftButton';
+import { AssignmentActions } from './AssignmentActions';
 import { ShiftDetailContent } from './ShiftDetailContent';
 import { MAP_HEIGHT } from './ShiftMapCard';
 import { useShiftWithFallback } from './useShiftWithFallback';
@@ -52,8 +52,8 @@ function renderFooter(shift: Shift, isAdmin: boolean, now: number) {
   if (!isAdmin) {
     return status !== 'cancelled' && <WorkerShiftActions shift={shift} />;
   }
-  const needsAssignee = !isAssigned(shift) || shift.hasAbsenceReport;
-  return needsAssignee && !isShiftLocked(shift, now) && <AssignShiftButton shift={shift} />;
+  const isUnstaffed = !isAssigned(shift) || shift.hasAbsenceReport || status === 'late';
+  return isUnstaffed && !isShiftLocked(shift, now) && <AssignmentActions shift={shift} />;
 }
 
 export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetail'>) {

@@ -20,19 +20,18 @@ export function ShiftHeading({ shift }: { shift: Shift }) {
       <Row gap="md">
         <AssigneeAvatar shift={shift} />
         <Column isFlexible>
-          <Text variant="bodyStrong">{shift.staffName ?? 'Nobody assigned'}</Text>
-          <Row canWrap>
-            <Text variant="caption" tone="muted">{`${formatLocalDate(shift.workDate)} · `}</Text>
-            <Text variant="caption" tone="muted">
-              {formatTimeRange(shift, timeFormat)}
-            </Text>
+          <Row gap="xs" justify="space-between" canWrap>
+            <Text variant="bodyStrong">{shift.staffName ?? 'Nobody assigned'}</Text>
+            {isAssigned(shift) || status === 'cancelled' ? (
+              <ShiftStatusBadge status={status} />
+            ) : (
+              <Badge label={shift.isOffered ? 'Offered' : 'Unassigned'} tone="warning" />
+            )}
           </Row>
+          <Text variant="caption" tone="muted">
+            {formatLocalDate(shift.workDate)} · {formatTimeRange(shift, timeFormat)}
+          </Text>
         </Column>
-        {isAssigned(shift) || status === 'cancelled' ? (
-          <ShiftStatusBadge status={status} />
-        ) : (
-          <Badge label={shift.isOffered ? 'Offered' : 'Unassigned'} tone="warning" />
-        )}
       </Row>
       <FlagBadges flags={shift.flags.filter((flag) => flag !== status)} />
     </Column>

@@ -14,8 +14,14 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 
 import { IconTile, ListRow, RowGroup, SectionHeading, Text } from '../../ui';
 
-/** `site` is undefined until the sites have loaded. */
-export function ShiftInformation({ shift, site }: { shift: Shift; site: Site | undefined }) {
+interface ShiftInformationProps {
+  shift: Shift;
+  /** Undefined until the sites have loaded. */
+  site: Site | undefined;
+  hasNotes: boolean;
+}
+
+export function ShiftInformation({ shift, site, hasNotes }: ShiftInformationProps) {
   const navigation = useNavigation();
   return (
     <>
@@ -38,7 +44,7 @@ export function ShiftInformation({ shift, site }: { shift: Shift; site: Site | u
           subtitle={site && `${formatCoordinates(site)} · ${formatDistance(site.radiusM)} radius`}
           leading={<IconTile icon={MapPin} />}
         />
-        {hasAttendance(shift) && (
+        {(hasNotes || hasAttendance(shift)) && (
           <ListRow
             title="Notes"
             leading={<IconTile icon={NotebookPen} />}

@@ -2,6 +2,7 @@ import {
   formatDuration,
   formatTime,
   getDurationMin,
+  getShiftStatus,
   type ClockEvent,
   type Shift,
   type Site,
@@ -56,9 +57,41 @@ function WorkedTimeMetric({ startAt, endAt }: { startAt: number; endAt: number |
   );
 }
 
-export function ShiftMapCard({ shift, site, events }: ShiftMapCardProps) {
+function TimeMetrics({ shift }: { shift: Shift }) {
   const { timeFormat } = useCurrentAgency();
+  const isMissed = useNowSelector((now) => getShiftStatus(shift, now) === 'missed');
   const { clockInAt, clockOutAt } = shift;
+  if (isMissed) {
+    return (
+      <>
+        <Metric label="Clock-in" value="None" />
+        <Metric label="Clock-out" value="None" />
+        <Metric label="Verified" value={formatDuration(0)} />
+      </>
+    );
+  }
+  if (clockInAt === null) {
+    return (
+      <>
+        <Metric label="Start" value={formatTime(shift.startAt, timeFormat)} />
+        <Metric label="End" value={formatTime(shift.endAt, timeFormat)} />
+        <Metric label="Length" value={formatDuration(getDurationMin(shift))} />
+      </>
+    );
+  }
+  return (
+    <>
+      <Metric label="Clock-in" value={formatTime(clockInAt, timeFormat)} />
+      <Metric
+        label="Clock-out"
+        value={clockOutAt === null ? 'Not yet' : formatTime(clockOutAt, timeFormat)}
+      />
+      <WorkedTimeMetric startAt={clockInAt} endAt={clockOutAt} />
+    </>
+  );
+}
+
+export function ShiftMapCard({ shift, site, events }: ShiftMapCardProps) {
   // The site can have moved since the shift; an event stores the geofence it was checked against.
   const geofence = events.find(({ type }) => type === 'in')?.geofence ?? site;
 
@@ -66,22 +99,7 @@ export function ShiftMapCard({ shift, site, events }: ShiftMapCardProps) {
     <Card isFlush>
       <GeofenceMap geofence={geofence} markers={listMarkers(events)} height={MAP_HEIGHT} />
       <Row gap="md" justify="space-between" canWrap style={styles.metrics}>
-        {clockInAt === null ? (
-          <>
-            <Metric label="Start" value={formatTime(shift.startAt, timeFormat)} />
-            <Metric label="End" value={formatTime(shift.endAt, timeFormat)} />
-            <Metric label="Length" value={formatDuration(getDurationMin(shift))} />
-          </>
-        ) : (
-          <>
-            <Metric label="Clock-in" value={formatTime(clockInAt, timeFormat)} />
-            <Metric
-              label="Clock-out"
-              value={clockOutAt === null ? 'Not yet' : formatTime(clockOutAt, timeFormat)}
-            />
-            <WorkedTimeMetric startAt={clockInAt} endAt={clockOutAt} />
-          </>
-        )}
+        <TimeMetrics shift={shift} />
       </Row>
     </Card>
   );

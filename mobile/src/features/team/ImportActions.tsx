@@ -21,8 +21,8 @@ export function ImportActions({ members, inviteCount, onEdit, onSubmit }: Import
     : { label: 'Get more seats', onPress: () => setIsUpgradeOpen(true) };
   return (
     <>
-      <Row gap="sm">
-        <Button label="Edit list" variant="secondary" onPress={onEdit} />
+      <Row gap="sm" canWrap>
+        <Button label="Edit list" variant="secondary" isFlexible onPress={onEdit} />
         <Button
           {...mainAction}
           isFlexible

@@ -1,13 +1,9 @@
 import Send from 'lucide-react-native/icons/send';
 
-import { Card, EmptyState, ProgressBar, ScrollContent, Text } from '../../ui';
+import { CountProgress } from '../../components/CountProgress';
+import { Card, EmptyState, ScrollContent } from '../../ui';
 
-interface ImportProgressProps {
-  processedCount: number;
-  totalCount: number;
-}
-
-export function ImportProgress({ processedCount, totalCount }: ImportProgressProps) {
+export function ImportProgress(counts: { processedCount: number; totalCount: number }) {
   return (
     <ScrollContent>
       <EmptyState
@@ -15,11 +11,8 @@ export function ImportProgress({ processedCount, totalCount }: ImportProgressPro
         title="Sending invites"
         message="Keep the app open until this finishes."
       />
-      <Card gap="md">
-        <Text variant="bodyStrong" isTabular>
-          {processedCount} of {totalCount} invited
-        </Text>
-        <ProgressBar label="Invites sent" fraction={processedCount / Math.max(totalCount, 1)} />
+      <Card>
+        <CountProgress label="Inviting" {...counts} />
       </Card>
     </ScrollContent>
   );

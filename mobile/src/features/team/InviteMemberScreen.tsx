@@ -113,7 +113,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
       />
       {linkSheet.item && (
         <InviteLinkSheet invite={linkSheet.item} {...linkSheet.sheetProps}>
-          <Row gap="sm">
+          <Row gap="sm" canWrap>
             <Button
               label="Invite another"
               variant="secondary"

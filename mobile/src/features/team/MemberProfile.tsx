@@ -35,7 +35,7 @@ export function MemberProfile({ member }: { member: Membership }) {
     <>
       <Column align="center" gap="md">
         <Avatar name={name} isLarge />
-        <Column align="center" gap="xs">
+        <Column gap="xs" style={styles.heading}>
           <Text role="heading" variant="heading" align="center">
             {name}
           </Text>
@@ -44,7 +44,7 @@ export function MemberProfile({ member }: { member: Membership }) {
             <Badge label={formatRole(member)} tone="info" />
           </Row>
         </Column>
-        {isContactable && <ContactButtons userId={userId} />}
+        {isContactable && <ContactButtons member={member} />}
       </Column>
       <RowGroup>
         <DetailRow label="Email" value={email} />
@@ -61,6 +61,7 @@ export function MemberProfile({ member }: { member: Membership }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { alignSelf: 'stretch' },
   detailRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   detailValue: { maxWidth: '100%' },
 });

@@ -5,9 +5,19 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 
+import { formatRole } from '../../components/formatRole';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { SeatUsage } from '../../components/SeatUsage';
-import { Card, Chip, ChipRow, EmptyState, GroupedList, isSearchMatch, SearchField } from '../../ui';
+import {
+  Badge,
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  GroupedList,
+  isSearchMatch,
+  SearchField,
+} from '../../ui';
 import { MemberBadge } from './MemberBadge';
 import { PersonRow } from './PersonRow';
 
@@ -30,6 +40,14 @@ function groupMembers(members: Membership[], searchText: string) {
     const items = matches.filter((member) => getGroupName(member) === key);
     return { key, title: `${key} · ${items.length}`, items };
   }).filter(({ items }) => items.length > 0);
+}
+
+/** An active member's status is the default, so their row has a chevron instead of a badge. */
+function renderBadge(member: Membership) {
+  if (member.status !== 'active') {
+    return <MemberBadge member={member} />;
+  }
+  return member.isOwner ? <Badge label={formatRole(member)} tone="info" /> : undefined;
 }
 
 interface StaffListProps {
@@ -100,7 +118,7 @@ export function StaffList({ members, onRefresh }: StaffListProps) {
       renderItem={(member) => (
         <PersonRow
           person={member}
-          trailing={<MemberBadge member={member} />}
+          trailing={renderBadge(member)}
           onPress={() => navigation.navigate('Member', { userId: member.userId })}
         />
       )}

@@ -44,6 +44,7 @@ export function UpcomingShifts({ staffUserId }: { staffUserId: string }) {
   const navigation = useNavigation();
   const { timeFormat } = useCurrentAgency();
   const now = useNow();
+  const currentMonth = formatLocalDate(useToday(), 'month');
   const [isExpanded, setIsExpanded] = useState(false);
   const { data, error, refetch } = useOpenShifts(staffUserId);
 
@@ -58,11 +59,12 @@ export function UpcomingShifts({ staffUserId }: { staffUserId: string }) {
 
   function renderShift(shift: Shift) {
     const status = getShiftStatus(shift, now);
+    const month = formatLocalDate(shift.workDate, 'month');
     return (
       <ListRow
         key={shift.id}
         title={formatTimeRange(shift, timeFormat)}
-        subtitle={`${shift.siteName} · ${formatLocalDate(shift.workDate, 'month')}`}
+        subtitle={month === currentMonth ? shift.siteName : `${shift.siteName} · ${month}`}
         leading={<DateBlock date={shift.workDate} />}
         trailing={status === 'scheduled' ? undefined : <ShiftStatusBadge status={status} />}
         onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}

@@ -5,12 +5,12 @@ import Building2 from 'lucide-react-native/icons/building-2';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { ActivityIndicator } from 'react-native';
 
+import type { RecordFilter } from '../../components/recordFilter';
 import { useToday } from '../../data/currentAgency';
 import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
 import { useServices } from '../../services/ServicesContext';
 import { Banner, IconTile, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
-import type { LineFilter } from './buildTimesheet';
 import { useSummaryExport } from './useSummaryExport';
 
 interface ExportRowProps {
@@ -41,7 +41,7 @@ function ExportRow({ icon, action, isDisabled = false, ...rowProps }: ExportRowP
 interface ExportSheetProps {
   period: DateRange;
   /** Applies to the timesheet only; a summary always covers the whole period. */
-  filter: LineFilter;
+  filter: RecordFilter;
   draftCount: number;
   isOpen: boolean;
   onClose: () => void;

@@ -1,13 +1,12 @@
 import { formatCount, formatDuration, sumLines, type DateRange } from '@dutymark/domain';
-import { sizes } from '@dutymark/theme';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Share from 'lucide-react-native/icons/share';
-import { StyleSheet } from 'react-native';
 
+import { CountProgress } from '../../components/CountProgress';
 import { useIsReadOnly } from '../../data/useIsReadOnly';
 import { useLineApproval } from '../../data/useLineApproval';
 import { requestConfirmation } from '../../store/overlays';
-import { Button, Column, ProgressBar, Row, Text } from '../../ui';
+import { Button } from '../../ui';
 import type { Timesheet } from './buildTimesheet';
 import { useSummaryExport } from './useSummaryExport';
 
@@ -30,18 +29,7 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
   }
 
   if (progress) {
-    return (
-      <Column gap="sm" justify="center" style={styles.progress}>
-        <Row gap="sm" justify="space-between">
-          <Text variant="label">Approving…</Text>
-          <Text variant="caption" tone="muted" isTabular>
-            {progress.processedCount.toLocaleString('en-GB')} of{' '}
-            {formatCount(progress.totalCount, 'line')}
-          </Text>
-        </Row>
-        <ProgressBar label="Approving" fraction={progress.processedCount / progress.totalCount} />
-      </Column>
-    );
+    return <CountProgress label="Approving" {...progress} />;
   }
   if (readyRows.length > 0) {
     const hasFlags = readyRows.some(({ flags }) => flags.length > 0);
@@ -70,5 +58,3 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
     />
   );
 }
-
-const styles = StyleSheet.create({ progress: { minHeight: sizes.control } });

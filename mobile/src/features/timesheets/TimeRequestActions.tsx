@@ -39,7 +39,7 @@ export function TimeRequestActions({ request, payableMin }: TimeRequestActionsPr
   }
   return (
     <>
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button
           label="Decline"
           variant="destructive"

@@ -1,7 +1,7 @@
-import { SiteFilterChip } from '../../components/SiteFilterChip';
-import { StaffFilterChip } from '../../components/StaffFilterChip';
+import type { RecordFilter } from '../../components/recordFilter';
+import { StaffAndSiteChips } from '../../components/StaffAndSiteChips';
 import { Chip, ChipRow, SegmentedPicker } from '../../ui';
-import type { LineFilter, Timesheet } from './buildTimesheet';
+import type { Timesheet } from './buildTimesheet';
 import type { TimesheetView } from './timesheetViews';
 
 const GROUPING_OPTIONS: { value: TimesheetView; label: string }[] = [
@@ -13,9 +13,9 @@ const GROUPING_OPTIONS: { value: TimesheetView; label: string }[] = [
 interface TimesheetFiltersProps {
   timesheet: Timesheet | undefined;
   view: TimesheetView;
-  filter: LineFilter;
+  filter: RecordFilter;
   onViewChange: (view: TimesheetView) => void;
-  onFilterChange: (filter: LineFilter) => void;
+  onFilterChange: (filter: RecordFilter) => void;
 }
 
 export function TimesheetFilters({
@@ -40,14 +40,7 @@ export function TimesheetFilters({
             onPress={() => onViewChange(view === 'review' ? 'days' : 'review')}
           />
         )}
-        <StaffFilterChip
-          staffUserId={filter.staffUserId}
-          onChange={(staffUserId) => onFilterChange({ ...filter, staffUserId })}
-        />
-        <SiteFilterChip
-          siteId={filter.siteId}
-          onChange={(siteId) => onFilterChange({ ...filter, siteId })}
-        />
+        <StaffAndSiteChips filter={filter} onChange={onFilterChange} />
       </ChipRow>
       {rows.length > 0 && GROUPING_OPTIONS.some(({ value }) => value === view) && (
         <SegmentedPicker

@@ -2,7 +2,6 @@ import { formatAdjustment, formatDuration, formatLocalDate, getPayableMin } from
 import { spacing } from '@dutymark/theme';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { StyleSheet } from 'react-native';
 
@@ -13,11 +12,9 @@ import type { TimesheetRow } from './buildTimesheet';
 import { formatBreakdown } from './formatBreakdown';
 import { PayableTime } from './PayableTime';
 
-function listStatusBadges(row: TimesheetRow): BadgeProps[] {
+function listBadges(row: TimesheetRow): BadgeProps[] {
   return compact<BadgeProps | false | undefined>([
     row.correctedLineId !== null && { label: 'Correction', tone: 'neutral' },
-    row.isOpen && getLineStatusStyle(row),
-    row.status === 'approved' && { ...getLineStatusStyle(row), icon: Check },
     row.pendingRequest && {
       label: `Asks for ${formatDuration(row.pendingRequest.claimedMin)}`,
       tone: 'info',
@@ -37,7 +34,8 @@ export function TimesheetLineRow({ row, hasDate }: TimesheetLineRowProps) {
   const navigation = useNavigation();
   const isCorrection = row.correctedLineId !== null;
   const formatPayable = isCorrection ? formatAdjustment : formatDuration;
-  const badges = listStatusBadges(row);
+  const badges = listBadges(row);
+  const statusStyle = getLineStatusStyle(row);
 
   function openRow(): void {
     if (row.pendingRequest) {
@@ -56,9 +54,16 @@ export function TimesheetLineRow({ row, hasDate }: TimesheetLineRowProps) {
             <Text variant="bodyStrong" numberOfLines={2}>
               {row.staffName}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={2}>
-              {hasDate ? `${formatLocalDate(row.workDate)} · ${row.siteName}` : row.siteName}
-            </Text>
+            <Row canWrap style={styles.details}>
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {hasDate ? `${formatLocalDate(row.workDate)} · ${row.siteName}` : row.siteName}
+              </Text>
+              {(row.isOpen || row.status === 'approved') && (
+                <Text variant="label" tone={statusStyle.tone}>
+                  {statusStyle.label}
+                </Text>
+              )}
+            </Row>
           </Column>
           <Column>
             <PayableTime
@@ -87,4 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  details: { columnGap: spacing.sm },
 });

@@ -3,7 +3,8 @@ import { buildTestLine } from '@dutymark/domain/testing';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { buildTimesheet, EMPTY_FILTER } from './buildTimesheet';
+import { EMPTY_FILTER } from '../../components/recordFilter';
+import { buildTimesheet } from './buildTimesheet';
 import { listSections } from './timesheetViews';
 
 const pendingRequest = { shiftId: 'shift-1' };

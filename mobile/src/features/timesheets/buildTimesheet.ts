@@ -8,13 +8,7 @@ import {
 } from '@dutymark/domain';
 import { partition } from 'es-toolkit';
 
-/** Null matches every worker or site. */
-export interface LineFilter {
-  staffUserId: string | null;
-  siteId: string | null;
-}
-
-export const EMPTY_FILTER: LineFilter = { staffUserId: null, siteId: null };
+import { filterRecords, type RecordFilter } from '../../components/recordFilter';
 
 export interface TimesheetRow extends TimesheetLine {
   pendingRequest: TimeRequest | undefined;
@@ -41,12 +35,10 @@ function needsReview(row: TimesheetRow): boolean {
 export function buildTimesheet(
   lines: TimesheetLine[],
   pendingRequests: TimeRequest[],
-  { staffUserId, siteId }: LineFilter,
+  filter: RecordFilter,
 ): Timesheet {
   const requestsByShiftId = new Map(pendingRequests.map((request) => [request.shiftId, request]));
-  const rows = lines
-    .filter((line) => staffUserId === null || line.staffUserId === staffUserId)
-    .filter((line) => siteId === null || line.siteId === siteId)
+  const rows = filterRecords(lines, filter)
     .map((line) => ({ ...line, pendingRequest: requestsByShiftId.get(line.id) }))
     .sort(compareLines);
   const [reviewRows, otherRows] = partition(rows, needsReview);

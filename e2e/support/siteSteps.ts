@@ -1,0 +1,4 @@
+export async function openSites(phone) {
+  await phone.openTab('Agency');
+  await phone.pressButton(/^Sites/);
+}
