@@ -51,7 +51,7 @@ test('audit log', async ({ agency, openPhone }) => {
   await captureScreen(phone, 'audit-empty');
 
   await phone.setState({ isOnline: false });
-  await phone.pressButton(/^Next/);
+  await phone.pressButton(/^Previous/);
   await phone.pressButton('Verify everyone');
-  await captureScreen(phone, 'audit-offline');
+  await captureScreen(phone, 'audit-stale');
 });

@@ -1,8 +1,7 @@
-import { range } from 'es-toolkit';
-
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { seedSchedule, seedShiftAt } from '../support/seedSchedule';
+import { seedPeople } from '../support/staffList';
 
 async function openSchedule(agency, openPhone, phoneState = {}) {
   const phone = await openPhone(agency.owner, phoneState);
@@ -45,7 +44,23 @@ test('schedule, menus and week copy', async ({ agency, openPhone }) => {
   await phone.pressButton('Next week to copy from');
   await captureScreen(phone, 'schedule-copy-offline');
   await phone.pressButton('Close');
-  await captureScreen(phone, 'schedule-offline');
+  await captureScreen(phone, 'schedule-stale');
+});
+
+test('week copy in progress', async ({ agency, openPhone }) => {
+  await seedSchedule(agency);
+  const phone = await openSchedule(agency, openPhone);
+  await phone.pressButton('Next week');
+  await expect(phone.getText(/^Week: /)).toBeVisible();
+  await phone.pressButton('Previous week');
+  await phone.pressButton('Copy week');
+  await expect(phone.getButton('Copy 11 shifts')).toBeVisible();
+  // The handler never responds; the seeded shift simulates the first committed batch.
+  await phone.page.route('**/copyWeek', () => {});
+  await phone.pressButton('Copy 11 shifts');
+  await seedShiftAt(agency, '2027-01-19T06:00', agency.worker, agency.site);
+  await expect(phone.getText('1 of 11')).toBeVisible();
+  await captureScreen(phone, 'schedule-copy-progress', { hasSmallVariant: true });
 });
 
 test('shift form', async ({ agency, openPhone }) => {
@@ -74,7 +89,7 @@ test('shift form', async ({ agency, openPhone }) => {
   await captureScreen(phone, 'schedule-form-overlap');
 });
 
-test('empty, loading and read-only schedule', async ({ agency, openPhone, server }) => {
+test('empty and read-only schedule', async ({ agency, openPhone, server }) => {
   await agency.collections.sites.doc(agency.site.id).delete();
   const phone = await openSchedule(agency, openPhone);
   await expect(phone.getText('No shifts on Tue 12 Jan')).toBeVisible();
@@ -86,12 +101,6 @@ test('empty, loading and read-only schedule', async ({ agency, openPhone, server
   await server.setTime('2027-02-02T09:00');
   await expect(phone.getText('No shifts on Tue 2 Feb')).toBeVisible();
   await captureScreen(phone, 'schedule-read-only');
-
-  await phone.page.context().setOffline(true);
-  await phone.pressButton('Next week');
-  await captureScreen(phone, 'schedule-loading');
-  await phone.setState({ isOnline: false });
-  await captureScreen(phone, 'schedule-load-error');
 });
 
 test('long names and 500 staff', async ({ agency, openPhone }) => {
@@ -102,7 +111,7 @@ test('long names and 500 staff', async ({ agency, openPhone }) => {
     name: 'Alexandra Konstantina Papadopoulou-Featherstonehaugh',
     status: 'invited',
   });
-  await Promise.all(range(500).map((index) => agency.seedMember({ name: `Worker ${index + 1}` })));
+  await seedPeople(agency, 498);
   await seedShiftAt(agency, '2027-01-12T22:00', member, site);
   await seedShiftAt(agency, '2027-01-12T22:30', null, site, { isOffered: true });
   const phone = await openSchedule(agency, openPhone, {

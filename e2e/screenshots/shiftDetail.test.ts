@@ -3,12 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { UNASSIGNED_FIELDS } from '@dutymark/domain/testing';
 
 import { captureScreen } from '../support/captureScreen';
-import {
-  LISTEN_URL,
-  openShiftDetail,
-  parseJanuaryTime,
-  seedNamedShift,
-} from '../support/dashboard';
+import { openShiftDetail, parseJanuaryTime, seedNamedShift } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
 
 const DETAILS = {
@@ -68,7 +63,7 @@ test('an admin opens shifts that were not worked', async ({ agency, openPhone, s
   await server.setTime('2027-01-12T09:12');
   const phone = await openPhone(agency.owner);
   await openShiftDetail(phone);
-  await captureWithText(phone, 'Not verified', 'late');
+  await captureWithText(phone, 'Not verified', 'reported');
 
   await server.setTime('2027-01-12T17:31');
   await server.runJobs();
@@ -79,12 +74,16 @@ test('an admin opens shifts that were not worked', async ({ agency, openPhone, s
   await captureWithText(phone, 'Unassigned', 'unassigned');
 
   await phone.pressButton('Back');
-  await phone.page.route(LISTEN_URL, (route) => route.abort());
-  await phone.pressButton(/^Wei Lin/);
-  await captureScreen(phone, 'shift-detail-loading');
+  await server.setTime('2027-01-12T18:10');
+  await openShiftDetail(phone, /^Wei Lin/);
+  await captureWithText(phone, 'Find cover', 'late', { hasSmallVariant: true });
 
   await phone.setState({ isOnline: false });
-  await captureWithText(phone, 'You’re offline', 'offline');
+  await captureWithText(phone, /^You’re offline/, 'stale');
+
+  await phone.setState({ isOnline: true });
+  await server.setTime('2027-01-27T09:00');
+  await captureWithText(phone, 'Your free trial has ended', 'read-only');
 });
 
 test('a worker opens an upcoming shift', async ({ agency, openPhone }) => {
