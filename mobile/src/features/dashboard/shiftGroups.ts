@@ -1,4 +1,5 @@
 import {
+  compareNames,
   getShiftStatus,
   isAssigned,
   isShiftLocked,
@@ -52,5 +53,5 @@ export function listShiftSites(shifts: Shift[]): Pick<Site, 'id' | 'name'>[] {
   const displayedShifts = shifts.filter(({ status }) => status !== 'cancelled');
   return uniqBy(displayedShifts, ({ siteId }) => siteId)
     .map(({ siteId, siteName }) => ({ id: siteId, name: siteName }))
-    .sort((first, second) => first.name.localeCompare(second.name));
+    .sort((first, second) => compareNames(first.name, second.name));
 }

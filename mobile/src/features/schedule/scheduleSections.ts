@@ -1,4 +1,5 @@
 import {
+  compareNames,
   formatDuration,
   isAssigned,
   isShiftPending,
@@ -40,7 +41,7 @@ export function buildScheduleSections(dayShifts: Shift[]): ListSection<Shift>[] 
       title: `Unassigned · ${unassignedShifts.length}`,
       items: unassignedShifts,
     },
-    ...siteSections.sort((first, second) => first.title.localeCompare(second.title)),
+    ...siteSections.sort((first, second) => compareNames(first.title, second.title)),
     { key: 'cancelled', title: `Cancelled · ${cancelledShifts.length}`, items: cancelledShifts },
   ];
 }
