@@ -110,3 +110,14 @@ test('states that a missed shift pays nothing before its approval', async ({
   await expect(phone.getByRole('group', 'Verified 0h')).toBeVisible();
   await expect(phone.getButton('Approve 0h')).toBeVisible();
 });
+
+test('marks a withdrawn absence report', async ({ agency, openPhone }) => {
+  const { id: shiftId } = await agency.seedShift();
+  await agency.callAs(agency.worker, 'reportAbsence', { shiftId, reason: 'No transport' });
+  await agency.callAs(agency.worker, 'withdrawAbsence', { shiftId });
+  const phone = await openPhone(agency.owner);
+
+  await openShiftDetail(phone);
+
+  await expect(phone.getText('Withdrawn')).toBeVisible();
+});

@@ -37,6 +37,7 @@ export function AttendanceReportCard({
   const { member, timeFormat } = useCurrentAgency();
   const authorName = useAuthorName(report, shift);
   const { type, cause, reason, location, distanceM, deviceTime, createdAt, rejection } = report;
+  const isWithdrawn = report.withdrawnAt !== undefined;
   const { statement, icon } = REPORT_STYLES[type];
   const reportedTime = formatTimeOnShift(deviceTime ?? createdAt, shift, timeFormat);
   const receivedTime = formatTimeOnShift(createdAt, shift, timeFormat);
@@ -44,7 +45,7 @@ export function AttendanceReportCard({
   return (
     <Card gap="md">
       <Row gap="md">
-        <IconTile icon={icon} tone={rejection === null ? 'warning' : 'neutral'} />
+        <IconTile icon={icon} tone={rejection === null && !isWithdrawn ? 'warning' : 'neutral'} />
         <Column isFlexible>
           <Text variant="bodyStrong">“{statement}”</Text>
           <Text variant="caption" tone="muted">
@@ -62,6 +63,11 @@ export function AttendanceReportCard({
           </Text>
         )}
       </Column>
+      {isWithdrawn && (
+        <Row>
+          <Badge tone="neutral" label="Withdrawn" />
+        </Row>
+      )}
       {rejection !== null && (
         <Banner
           tone="danger"
