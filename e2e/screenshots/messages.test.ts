@@ -108,7 +108,9 @@ test('staff inbox and notification settings', async ({ agency, openPhone }) => {
   await phone.pressButton('Close sheet');
   await expect(phone.getButton('Close sheet')).toBeHidden();
   await phone.pressButton('Mark all read');
-  await expect(phone.getText('All caught up')).toBeVisible();
+  await expect
+    .poll(() => agency.readCollection('messages'))
+    .not.toContainEqual(expect.objectContaining({ readAt: null }));
   await phone.setState({ isOnline: false });
   await captureScreen(phone, 'messages-inbox-stale');
 });

@@ -75,6 +75,7 @@ test('empty list and a refused note', async ({ agency, openPhone }) => {
   await captureScreen(phone, 'notes-refused-account');
 
   await membership.update({ status: 'deactivated' });
+  await phone.restartApp();
   await expect(phone.getByRole('heading', 'No agency')).toBeVisible();
   await captureScreen(phone, 'notes-refused-no-membership');
 });

@@ -59,6 +59,8 @@ export async function markAllMessagesRead(currentAgency: CurrentAgency): Promise
     const batch = writeBatch(unreadQuery.firestore);
     docs.forEach(({ ref }) => batch.update(ref, { readAt: getServerNow() }));
     await sendRequest(() => batch.commit());
+  }
+  if (docs.length === MARK_BATCH_SIZE) {
     await markAllMessagesRead(currentAgency);
   }
 }
