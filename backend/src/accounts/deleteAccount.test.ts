@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@dutymark/domain';
 
-import { createAccountFixture } from './testing/createAccountFixture';
+import { createAccountFixture, PASSWORD } from './testing/createAccountFixture';
 
 let fixture;
 beforeEach(async () => {
@@ -32,14 +32,28 @@ describe('for a worker', () => {
     expect(await fixture.readUser(user.userId)).toBeUndefined();
   });
 
-  it('deactivates active and invited memberships', async () => {
-    const otherAgency = await fixture.createOtherAgency();
-    await fixture.createInvite(otherAgency);
-
+  it('deactivates the membership', async () => {
     await deleteAccount(user);
 
     expect(await readStatus(fixture, user)).toBe('deactivated');
-    expect(await readStatus(otherAgency, user)).toBe('deactivated');
+  });
+
+  it('keeps a pending invite', async () => {
+    const otherAgency = await fixture.createOtherAgency();
+    const { token } = await fixture.createInvite(otherAgency);
+
+    await deleteAccount(user);
+    await fixture.call('acceptInvite', { token, password: PASSWORD });
+
+    expect(await readStatus(otherAgency, user)).toBe('active');
+  });
+
+  it('gives a later invite the user id of the pending one', async () => {
+    const pendingInvite = await fixture.createInvite(await fixture.createOtherAgency());
+
+    await deleteAccount(user);
+
+    expect(await fixture.createInvite()).toMatchObject({ userId: pendingInvite.userId });
   });
 
   it('unassigns pending shifts and keeps timesheet lines', async () => {

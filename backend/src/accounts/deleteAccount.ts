@@ -23,7 +23,7 @@ export const deleteAccount: AccountHandler<'deleteAccount'> = async (_request, c
     );
   }
 
-  await deleteUserRecords(context, account.uid);
+  await deleteUserRecords(context, account);
   // The account is deleted last, so its user can repeat the call after a failure.
   await deleteAuthAccount(auth, account.uid);
   return {};

@@ -1,4 +1,5 @@
 import { formatCount, type Membership } from '@dutymark/domain';
+import type { UserRecord } from 'firebase-admin/auth';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { cancelSubscription } from '../billing/cancelSubscription';
@@ -7,6 +8,7 @@ import { getAgencyCollections, getRootCollections } from '../platform/collection
 import { getDocuments, requireDocument } from '../platform/documents';
 import type { AccountContext, AgencyScope } from '../platform/handler';
 import { runTransaction } from '../platform/transactions';
+import { getReservationReference } from '../platform/userIds';
 import { prepareMemberRemoval } from '../team/prepareMemberRemoval';
 import { prepareAgencyClosure } from './prepareAgencyClosure';
 import { queryMemberships } from './userRecords';
@@ -49,14 +51,24 @@ function sendUnassignmentAlert({ scope, member, unassignedCount }: MemberRemoval
   );
 }
 
-/** Deletes the profile of `userId` and deactivates every membership, or refuses and changes none. */
-export async function deleteUserRecords(context: AccountContext, userId: string): Promise<void> {
+/**
+ * Deletes the account's profile and deactivates its memberships, or refuses and changes none.
+ * Pending invites stay: they belong to the mailbox, which the account's user may not control.
+ */
+export async function deleteUserRecords(
+  context: AccountContext,
+  { uid: userId, email = '' }: UserRecord,
+): Promise<void> {
   const { firestore } = context;
   const removals = await firestore.runTransaction(async (transaction) => {
     const membershipsQuery = queryMemberships(firestore, userId, ['active', 'invited']);
+    const memberships = getDocuments(await transaction.get(membershipsQuery));
     const writes = [];
-    for (const member of getDocuments(await transaction.get(membershipsQuery))) {
+    for (const member of memberships.filter(({ status }) => status === 'active')) {
       writes.push(await prepareRemoval(transaction, context, member));
+    }
+    if (memberships.some(({ status }) => status === 'invited')) {
+      transaction.set(getReservationReference(firestore, email), { userId });
     }
     transaction.delete(getRootCollections(firestore).users.doc(userId));
     return writes.map((applyWrite) => applyWrite());

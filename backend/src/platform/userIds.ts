@@ -11,7 +11,7 @@ import { hashText } from './tokens';
 
 const AUTH_LOOKUP_BATCH_SIZE = 100;
 
-function getReservationReference(firestore: Firestore, email: string) {
+export function getReservationReference(firestore: Firestore, email: string) {
   return getRootCollections(firestore).reservedUserIds.doc(hashText(email));
 }
 
