@@ -46,6 +46,23 @@ test('saves a phone number and calls it', async ({ agency, openPhone }) => {
   expect((await phone.getState()).openedUrls).toEqual(['tel:07700900123']);
 });
 
+for (const tabName of ['Dashboard', 'Staff']) {
+  test(`a deactivated admin loses access at once on the ${tabName} tab`, async ({
+    agency,
+    openPhone,
+  }) => {
+    await agency.seedShift();
+    const admin = await agency.seedAccount({ name: 'Marcus Hale', role: 'admin' });
+    const phone = await openPhone(admin);
+    await phone.openTab(tabName);
+    await expect(phone.getText('Amara Obi')).toBeVisible();
+
+    await agency.callAs(agency.owner, 'deactivateMember', { userId: admin.userId });
+
+    await expect(phone.getText(/Ask your agency for an invite/)).toBeVisible();
+  });
+}
+
 test('a deactivated worker loses access at once and regains it on reactivation', async ({
   agency,
   openPhone,

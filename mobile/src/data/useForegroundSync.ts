@@ -1,11 +1,10 @@
 import { SECOND_MS } from '@dutymark/domain';
 import { focusManager } from '@tanstack/react-query';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import type { Services } from '../services/services';
-import { useConnectivityStore } from '../store/connectivity';
+import { reconnectFirestore } from './reconnectFirestore';
 
 /** A shorter absence, such as a permission prompt, leaves the app's connections open. */
 const MIN_SUSPENSION_MS = 30 * SECOND_MS;
@@ -21,10 +20,9 @@ export function useForegroundSync({ firebase: { firestore } }: Services): void {
       const wasSuspended =
         backgroundedAt !== null && Date.now() - backgroundedAt >= MIN_SUSPENSION_MS;
       backgroundedAt = null;
-      if (wasSuspended && useConnectivityStore.getState().isOnline) {
+      if (wasSuspended) {
         // Firestore reports its listeners as current until the dead connection times out.
-        void disableNetwork(firestore);
-        void enableNetwork(firestore);
+        reconnectFirestore(firestore);
       }
     }
 

@@ -4,6 +4,7 @@ import {
   queryEqual,
   refEqual,
   type DocumentReference,
+  type FirestoreError,
   type Query,
 } from 'firebase/firestore';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
@@ -11,6 +12,7 @@ import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useIsOnline } from '../store/connectivity';
 import { OFFLINE_ERROR } from './errors';
 import { PERSISTED_KEY_PREFIX } from './queryCache';
+import { reconnectFirestore } from './reconnectFirestore';
 import { superviseListener, type SnapshotHandler } from './superviseListener';
 
 export interface LiveResult<Data> {
@@ -57,7 +59,7 @@ function useStableSource(source: LiveSource | null): LiveSource | null {
 function listenToSource(
   source: LiveSource,
   onData: SnapshotHandler,
-  onError: (error: Error) => void,
+  onError: (error: FirestoreError) => void,
 ): () => void {
   const options = { includeMetadataChanges: true };
   return source.type === 'document'
@@ -107,7 +109,14 @@ export function useLiveQuery({
     }
     const listenerKey = getQueryKey();
     const stopListener = superviseListener({
-      startListener: (onData, onError) => listenToSource(stableSource, onData, onError),
+      startListener: (onData, onError) =>
+        listenToSource(stableSource, onData, (error) => {
+          onError(error);
+          // A denial can mean that the membership has ended, so its listener must be confirmed now.
+          if (error.code === 'permission-denied') {
+            reconnectFirestore(stableSource.firestore);
+          }
+        }),
       hasStoredData: () => queryClient.getQueryData(listenerKey) !== undefined,
       onServerData: (serverData) => queryClient.setQueryData(listenerKey, serverData),
       // Writing the same data updates only `dataUpdatedAt`.
