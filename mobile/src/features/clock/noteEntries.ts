@@ -14,7 +14,7 @@ export interface NoteEntry {
   delivery: Delivery;
 }
 
-export function listOutboxEntries(items: OutboxItem[]): NoteEntry[] {
+function listOutboxEntries(items: OutboxItem[]): NoteEntry[] {
   return items
     .filter((item) => item.name === 'addNote')
     .map(({ request: { clientId, text, deviceTime }, delivery }) => ({
