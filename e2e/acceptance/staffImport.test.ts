@@ -21,7 +21,7 @@ test('invites 80 people from one paste after a tier change', async ({
   await phone.pressButton('Upgrade to Large');
   await phone.pressButton('Invite 80 people');
 
-  await expect(phone.getByRole('progressbar', 'Invites sent')).toBeVisible();
+  await expect(phone.getByRole('progressbar', 'Inviting')).toBeVisible();
   await expect(phone.getText('80 people invited')).toBeVisible({ timeout: IMPORT_TIMEOUT_MS });
   expect(await listRecipients(server)).toEqual(people.map(({ email }) => email).sort());
   expect(await agency.readCollection('memberships')).toContainEqual(
