@@ -57,6 +57,7 @@ export const timesheetCallables = {
   },
   approveTimesheetLines: {
     role: 'admin',
+    isLongRunning: true,
     request: z.object({
       lineIds: z
         .array(idSchema)
