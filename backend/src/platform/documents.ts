@@ -44,10 +44,11 @@ export async function* readPages<Document>(
 ): AsyncGenerator<Document[]> {
   let cursor: QueryDocumentSnapshot<Document> | undefined;
   do {
-    const snapshot = await (cursor ? query.startAfter(cursor) : query).limit(pageSize).get();
-    if (!snapshot.empty) {
-      yield getDocuments(snapshot);
+    // One extra document shows whether another page follows, which saves a final empty query.
+    const { docs } = await (cursor ? query.startAfter(cursor) : query).limit(pageSize + 1).get();
+    if (docs.length > 0) {
+      yield docs.slice(0, pageSize).map((document) => document.data());
     }
-    cursor = snapshot.docs[pageSize - 1];
+    cursor = docs.length > pageSize ? docs[pageSize - 1] : undefined;
   } while (cursor);
 }

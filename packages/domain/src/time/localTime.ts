@@ -1,6 +1,7 @@
+import { invariant } from 'es-toolkit';
 import moment from 'moment-timezone';
 
-import type { Interval } from './durations';
+import { MINUTE_MS, type Interval } from './durations';
 
 /** `YYYY-MM-DD`, with no time zone. */
 export type LocalDate = string;
@@ -39,15 +40,19 @@ export function isValidLocalDateTime(value: string): boolean {
 }
 
 export function getLocalDate(instant: number, timezone: string): LocalDate {
-  return moment.tz(instant, timezone).format(DATE_FORMAT);
+  return getLocalDateTime(instant, timezone).slice(0, DATE_FORMAT.length);
 }
 
 export function getLocalTime(instant: number, timezone: string): LocalTime {
-  return moment.tz(instant, timezone).format('HH:mm');
+  return getLocalDateTime(instant, timezone).slice(DATE_FORMAT.length + 1);
 }
 
 export function getLocalDateTime(instant: number, timezone: string): LocalDateTime {
-  return moment.tz(instant, timezone).format(DATE_TIME_FORMAT);
+  // Exports call this for every row, and building a zoned moment is several times slower.
+  const zone = moment.tz.zone(timezone);
+  invariant(zone, `Unknown timezone "${timezone}".`);
+  const wallTime = new Date(instant - zone.utcOffset(instant) * MINUTE_MS);
+  return wallTime.toISOString().slice(0, DATE_TIME_FORMAT.length);
 }
 
 /** A nonexistent local time moves forward by the gap; an ambiguous one is its first occurrence. */
