@@ -49,7 +49,7 @@ export const test = baseTest.extend({
       }
       return phone;
     });
-    await Promise.all(openPhones.map(({ page }) => page.context().close()));
+    await Promise.all(openPhones.map((phone) => phone.close()));
     expect(openPhones.flatMap(({ uncaughtErrors }) => uncaughtErrors)).toEqual([]);
   },
 });

@@ -87,6 +87,16 @@ export async function createPhone(browser, phoneState) {
       await setVisibility('hidden');
       await setVisibility('visible');
     },
+    /** The emulator keeps evaluating the listeners of a page that closes without ending them. */
+    async close() {
+      const termination = page.waitForResponse(/TYPE=terminate/, { timeout: 500 });
+      const disconnection = page.evaluate(() =>
+        window.devPhone?.store.setState({ isOnline: false }),
+      );
+      // A phone with no listener sends no such request.
+      await Promise.allSettled([termination, disconnection]);
+      await page.context().close();
+    },
     /** Stops and starts the app. Storage and the phone's state persist. */
     async restartApp() {
       await page.reload();
