@@ -2,6 +2,7 @@ import type { Invite } from '@dutymark/domain';
 import type { UserRecord } from 'firebase-admin/auth';
 
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { readDocuments } from '../platform/documents';
 import type { AccountContext, AccountHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -57,7 +58,7 @@ export const acceptInvite: AccountHandler<'acceptInvite'> = async (
   const { invites, users } = getRootCollections(firestore);
   const { memberships } = getAgencyCollections(firestore, invite.agencyId);
 
-  await firestore.runTransaction(async (transaction) => {
+  await commitTransaction(firestore, async (transaction) => {
     const [{ member }, [user]] = await Promise.all([
       requirePendingInvite(context, token, transaction),
       readDocuments(transaction, [users.doc(account.uid)]),

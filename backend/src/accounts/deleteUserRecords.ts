@@ -5,6 +5,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { cancelSubscription } from '../billing/cancelSubscription';
 import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { getDocuments, requireDocument } from '../platform/documents';
 import type { AccountContext, AgencyScope } from '../platform/handler';
 import { runTransaction } from '../platform/transactions';
@@ -60,7 +61,7 @@ export async function deleteUserRecords(
   { uid: userId, email = '' }: UserRecord,
 ): Promise<void> {
   const { firestore } = context;
-  const removals = await firestore.runTransaction(async (transaction) => {
+  const removals = await commitTransaction(firestore, async (transaction) => {
     const membershipsQuery = queryMemberships(firestore, userId, ['active', 'invited']);
     const memberships = getDocuments(await transaction.get(membershipsQuery));
     const writes = [];

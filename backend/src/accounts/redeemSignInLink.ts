@@ -1,6 +1,7 @@
 import { isTokenValid } from '@dutymark/domain';
 
 import { getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { readDocuments } from '../platform/documents';
 import type { AccountContext, AccountHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -10,7 +11,7 @@ import { revokeCredentials } from './revokeCredentials';
 
 function consumeSignInToken({ firestore, now }: AccountContext, token: string) {
   const reference = getRootCollections(firestore).signInTokens.doc(hashText(token));
-  return firestore.runTransaction(async (transaction) => {
+  return commitTransaction(firestore, async (transaction) => {
     const [signInToken] = await readDocuments(transaction, [reference]);
     if (signInToken === undefined || !isTokenValid(signInToken, now)) {
       throw createRefusal('link_invalid', 'The sign-in token is unknown, used or expired.');

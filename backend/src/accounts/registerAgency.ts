@@ -9,6 +9,7 @@ import {
 import { invariant } from 'es-toolkit';
 
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { getDocuments, readDocuments } from '../platform/documents';
 import type { AccountContext, AccountHandler } from '../platform/handler';
 import { consumeRateLimit } from '../platform/rateLimits';
@@ -57,7 +58,7 @@ function buildOwnerMembership(
 function createAgency({ firestore, now }: AccountContext, registration: Registration) {
   const { agencyName, hasAccount, timezone, userId } = registration;
   const { agencies, users } = getRootCollections(firestore);
-  return firestore.runTransaction(async (transaction) => {
+  return commitTransaction(firestore, async (transaction) => {
     const [[user], memberships] = await Promise.all([
       readDocuments(transaction, [users.doc(userId)]),
       transaction.get(queryMemberships(firestore, userId, ['active'])),
@@ -83,7 +84,7 @@ function createAgency({ firestore, now }: AccountContext, registration: Registra
 export const registerAgency: AccountHandler<'registerAgency'> = async (request, context) => {
   const { auth, caller, clientAddress, firestore } = context;
   const { email } = request;
-  await firestore.runTransaction((transaction) =>
+  await commitTransaction(firestore, (transaction) =>
     consumeRateLimit(transaction, context, { name: 'registrations', key: clientAddress }),
   );
   const emailRefusal = createRefusal(

@@ -1,4 +1,5 @@
 import { getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { readDocuments } from '../platform/documents';
 import type { AccountHandler } from '../platform/handler';
 
@@ -10,7 +11,7 @@ export const releasePushToken: AccountHandler<'releasePushToken'> = (
   { userId, pushToken },
   { firestore },
 ) =>
-  firestore.runTransaction(async (transaction) => {
+  commitTransaction(firestore, async (transaction) => {
     const userReference = getRootCollections(firestore).users.doc(userId);
     const [user] = await readDocuments(transaction, [userReference]);
     if (user?.pushToken === pushToken) {

@@ -4,6 +4,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { SIGN_IN_INSTRUCTIONS } from '../links/pageContent';
 import { attemptDelivery } from '../platform/attemptDelivery';
 import { getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import type { Email } from '../platform/dependencies';
 import type { AccountHandler } from '../platform/handler';
 import { consumeRateLimit } from '../platform/rateLimits';
@@ -27,7 +28,7 @@ export const requestSignInLink: AccountHandler<'requestSignInLink'> = async (req
   const { auth, firestore, linkConfig, mailer, now } = context;
   const { email } = request;
   const isPasswordReset = request.isPasswordReset ?? false;
-  await firestore.runTransaction((transaction) =>
+  await commitTransaction(firestore, (transaction) =>
     consumeRateLimit(transaction, context, { name: 'signInLinks', key: email }),
   );
   const account = await findAccount(auth, { email });

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@dutymark/domain';
 import { delay } from 'es-toolkit';
 
 import { getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import type { Dependencies } from '../platform/dependencies';
 import { generateToken } from '../platform/tokens';
 import { getMinAuthTime } from './authAccounts';
@@ -18,7 +19,7 @@ export async function revokeCredentials(
   await auth.revokeRefreshTokens(userId);
   const minAuthTime = getMinAuthTime(await auth.getUser(userId));
 
-  await firestore.runTransaction(async (transaction) => {
+  await commitTransaction(firestore, async (transaction) => {
     const [user, memberships] = await Promise.all([
       transaction.get(getRootCollections(firestore).users.doc(userId)),
       transaction.get(queryMemberships(firestore, userId, ['active', 'deactivated'])),

@@ -2,6 +2,7 @@ import { AGENCY_STATUSES, applyPlan, PLAN_TIERS, type Agency } from '@dutymark/d
 import { z } from 'zod';
 
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
+import { commitTransaction } from '../platform/commitTransaction';
 import { requireDocument } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
 import { assertTierCapacity } from '../team/seats';
@@ -18,7 +19,7 @@ export function setSubscription(
   { agencyId, ...plan }: z.output<typeof subscriptionChangeSchema>,
 ): Promise<Agency> {
   const agencyReference = getRootCollections(firestore).agencies.doc(agencyId);
-  return firestore.runTransaction(async (transaction) => {
+  return commitTransaction(firestore, async (transaction) => {
     const agency = applyPlan(await requireDocument(transaction, agencyReference), plan, now);
     await assertTierCapacity(transaction, getAgencyCollections(firestore, agencyId), plan.tier);
     transaction.set(agencyReference, agency);

@@ -3,6 +3,7 @@ import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { deliverMessages } from '../messages/deliverMessages';
 import { writeMessage, type MessageDraft, type QueuedMessage } from '../messages/writeMessage';
+import { commitTransaction } from './commitTransaction';
 import { readDocuments } from './documents';
 import type { AgencyContext, AgencyScope } from './handler';
 
@@ -21,7 +22,7 @@ export function commitWithMessages<Result>(
   scope: AgencyScope,
   body: TransactionBody<Result>,
 ): Promise<{ result: Result; messages: QueuedMessage[] }> {
-  return scope.firestore.runTransaction(async (transaction) => {
+  return commitTransaction(scope.firestore, async (transaction) => {
     const messages: QueuedMessage[] = [];
     const result = await body(transaction, (draft) => {
       messages.push(writeMessage(transaction, scope, draft));

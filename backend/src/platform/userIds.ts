@@ -5,6 +5,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { getRootCollections } from './collections';
+import { commitTransaction } from './commitTransaction';
 import type { Dependencies } from './dependencies';
 import { readDocuments } from './documents';
 import { hashText } from './tokens';
@@ -36,7 +37,7 @@ export function reserveUserIds<Entry extends { email: string }>(
   const emails = entries.map(({ email }) => email);
   const references = emails.map((email) => getReservationReference(firestore, email));
 
-  return firestore.runTransaction(async (transaction) => {
+  return commitTransaction(firestore, async (transaction) => {
     // A reservation is released after its account exists, so this order always finds one of them.
     const reservations = await readDocuments(transaction, references);
     const accountIdsByEmail = await findAccountIds(auth, emails);
