@@ -10,7 +10,9 @@ function commitAfterFailure(message) {
 }
 
 it('retries a transaction that was closed during a query', async () => {
-  await expect(commitAfterFailure('3 INVALID_ARGUMENT: Transaction is invalid or closed.')).resolves.toBe('committed');
+  await expect(
+    commitAfterFailure('3 INVALID_ARGUMENT: Transaction is invalid or closed.'),
+  ).resolves.toBe('committed');
 });
 
 it('does not retry another invalid argument', async () => {

@@ -5,7 +5,10 @@ import { GrpcStatus, type Firestore, type Transaction } from 'firebase-admin/fir
 const CLOSED_TRANSACTION_MESSAGE = 'Transaction is invalid or closed';
 
 function markAbortAsRetryable(error: Error & { code?: unknown }): never {
-  if (error.code === GrpcStatus.INVALID_ARGUMENT && error.message.includes(CLOSED_TRANSACTION_MESSAGE)) {
+  if (
+    error.code === GrpcStatus.INVALID_ARGUMENT &&
+    error.message.includes(CLOSED_TRANSACTION_MESSAGE)
+  ) {
     error.code = GrpcStatus.ABORTED;
   }
   throw error;
