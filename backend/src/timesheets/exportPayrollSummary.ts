@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
-import { readApprovedPeriod } from './periodLines';
+import { readApprovedPeriod } from './readApprovedPeriod';
 
 export const exportPayrollSummary: AgencyHandler<'exportPayrollSummary'> = async (
   period,

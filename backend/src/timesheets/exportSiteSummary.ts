@@ -1,7 +1,7 @@
 import { formatCsvFileName, formatSiteSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
 
 import type { AgencyHandler } from '../platform/handler';
-import { readApprovedPeriod } from './periodLines';
+import { readApprovedPeriod } from './readApprovedPeriod';
 
 export const exportSiteSummary: AgencyHandler<'exportSiteSummary'> = async (period, context) => {
   const sites = sumLinesByGroup(await readApprovedPeriod(context, period), 'site');
