@@ -75,6 +75,10 @@ service cloud.firestore {
           ] && canReadWorkerRecord();
       }
 
+      match /summaryExports/{exportId} {
+        allow read: if isMember() && getMembership().role == 'admin';
+      }
+
       match /messages/{messageId} {
         allow read: if isMember() && isUser(resource.data.toUserId);
         allow update: if isMember()

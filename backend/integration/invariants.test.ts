@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { createTestAgency } from '../src/testing/createTestAgency';
 import { commandArbitrary, COMMANDS } from './testing/agencyCommands';
 import { getOutcome } from './testing/prepareScenario';
+import { assertMinutesExportedOnce, assertSummariesUnchanged } from './testing/summaryInvariants';
 
 const SEAT_LIMIT = 3;
 
@@ -83,11 +84,12 @@ async function createModel() {
     nextActionAt: null,
   });
   const userIds = [fixture.worker.userId, (await fixture.seedMember()).userId];
-  return { fixture, now: TEST_NOW, userIds, shiftIds: [], shifts: [], lines: [] };
+  return { fixture, now: TEST_NOW, userIds, shiftIds: [], shifts: [], lines: [], summaries: [] };
 }
 
 it('keeps its invariants after each step of random command sequences', async () => {
   const acceptedCommandNames = new Set();
+  const carriedLines = [];
 
   async function runSequence(commands) {
     const model = await createModel();
@@ -106,6 +108,11 @@ it('keeps its invariants after each step of random command sequences', async () 
         'adjustmentMin',
       ]);
     }
+    await assertSummariesUnchanged(model);
+    await assertMinutesExportedOnce(model);
+    await assertSummariesUnchanged(model);
+    const finalLines = await model.fixture.readCollection('timesheetLines');
+    carriedLines.push(...finalLines.filter(({ carriedToDate }) => carriedToDate));
   }
 
   const sequences = fc.array(commandArbitrary, { minLength: 60, maxLength: 60 });
@@ -117,4 +124,5 @@ it('keeps its invariants after each step of random command sequences', async () 
   });
 
   expect([...acceptedCommandNames].sort()).toEqual(Object.keys(COMMANDS).sort());
+  expect(sumBy(carriedLines, ({ verifiedMin }) => verifiedMin)).toBeGreaterThan(0);
 }, 300_000);

@@ -59,6 +59,15 @@ it('exports the stored lines', async () => {
   ]);
 });
 
+it('summarizes a stored approved line, which has no carriedToDate', async () => {
+  const { csv } = await callAs(ownerId, 'exportSiteSummary', {
+    fromDate: '2027-01-11',
+    toDate: '2027-01-11',
+  });
+
+  expect(csv).toContain('\r\nOak House,510,510,-30,480,8.00\r\n');
+});
+
 it('runs the job on the stored shifts', async () => {
   backend.setNow(now + 2 * DAY_MS);
 

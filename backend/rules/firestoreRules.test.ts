@@ -57,6 +57,12 @@ const ACCESS_MATRIX = [
     list: ['admin'],
   },
   {
+    path: `${AGENCY_PATH}/summaryExports/seeded`,
+    data: { type: 'payroll', staffUserId: 'worker' },
+    get: ['admin'],
+    list: ['admin'],
+  },
+  {
     path: MESSAGE_PATH,
     data: { toUserId: 'worker', body: 'Hello', readAt: null },
     get: ['worker'],

@@ -1,5 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import {
+  approveLines,
+  createBackdatedLine,
   readSharedRows,
   seedClosedShifts,
   seedLargeMonth,
@@ -57,17 +59,47 @@ test('leads from an earlier draft and a blocked summary to the draft', async ({
   await expect(phone.getButton(/^Amara Obi/)).toBeVisible();
 });
 
-test('warns before exporting a summary of a period that has not ended', async ({
-  agency,
-  openPhone,
-}) => {
+test('previews a period that has not ended without closing it', async ({ agency, openPhone }) => {
   await agency.seedLine({ status: 'approved' });
   const phone = await openPhone(agency.owner);
   await phone.openTab('Timesheets');
 
   await phone.pressButton('Export');
   await phone.pressButton(/^Site summary/);
-  await phone.answerDialog('Export anyway');
+  await phone.answerDialog('Export preview');
 
   expect(await readSharedRows(phone)).toEqual(['Oak House,510,510,0,510,8.50']);
+  expect(await agency.readCollection('summaryExports')).toEqual([]);
+});
+
+test('pays a shift entered into an exported week in the next payroll', async ({
+  agency,
+  openPhone,
+}) => {
+  await approveLines(
+    agency,
+    await seedClosedShifts(agency, [{ localStart: '2027-01-05T09:00' }, {}]),
+  );
+  const phone = await openPhone(agency.owner);
+  await phone.openTab('Timesheets');
+  await phone.pressButton('Previous period');
+  await phone.pressButton('Export payroll summary');
+  const paidRows = await readSharedRows(phone);
+
+  await createBackdatedLine(agency);
+  await phone.pressButton(/^Amara Obi.*Carried over/);
+  await phone.pressButton('Approve');
+  await phone.pressButton('Export payroll summary');
+  await phone.answerDialog('Export anyway');
+  expect(await readSharedRows(phone, 1)).toEqual(paidRows);
+  await expect(phone.getByRole('group', 'Payable 8h')).toBeVisible();
+
+  await phone.pressButton('Next period');
+  await expect(phone.getByRole('group', 'Payable 11h')).toBeVisible();
+  await phone.pressButton('Export');
+  await phone.getByRole('switch', 'Close early').click();
+  await phone.pressButton(/^Payroll summary/);
+  await phone.answerDialog('Close and export');
+  expect(await readSharedRows(phone, 2)).toEqual(['Amara Obi,,480,180,660,11.00']);
+  expect(await agency.readCollection('summaryExports')).toHaveLength(2);
 });

@@ -1,6 +1,13 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { adjustLine, approveLines, requestTime, seedClosedShifts } from '../support/timesheets';
+import {
+  adjustLine,
+  approveLines,
+  createBackdatedLine,
+  requestTime,
+  seedClosedShifts,
+  seedExportedWeek,
+} from '../support/timesheets';
 
 let phone;
 test.beforeEach(async ({ agency, openPhone }) => {
@@ -44,6 +51,19 @@ test('weeks and adjustments', async ({ agency }) => {
   await captureScreen(phone, 'hours-stale');
   await phone.pressButton('Next week');
   await captureScreen(phone, 'hours-offline');
+});
+
+test('a line carried into the next payroll', async ({ agency }) => {
+  await seedExportedWeek(agency);
+  await approveLines(agency, [await createBackdatedLine(agency)]);
+  await expect(phone.getText('Carried over')).toBeVisible();
+  await captureScreen(phone, 'hours-carried-in', { hasSmallVariant: true });
+  await phone.pressButton('Previous week');
+  await expect(phone.getText(/the payroll that covers Mon 11 Jan/)).toBeVisible();
+  await captureScreen(phone, 'hours-carried-out');
+  await phone.pressButton(/No clock-in/);
+  await phone.getByRole('group', 'Payable 3h').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'hours-carried-shift');
 });
 
 test('time request form', async ({ agency }) => {

@@ -3,8 +3,10 @@ import { expect, test } from '../support/fixtures';
 import {
   adjustLine,
   approveLines,
+  createBackdatedLine,
   requestTime,
   seedClosedShifts,
+  seedExportedWeek,
   seedLargeMonth,
   selectPeriod,
 } from '../support/timesheets';
@@ -89,12 +91,8 @@ test('time request review', async ({ agency }) => {
 });
 
 test('adjustment and correction', async ({ agency }) => {
-  const lineIds = await seedClosedShifts(agency, [
-    { flags: ['missed'], assignedAt: Date.parse('2027-01-12') },
-  ]);
+  const lineIds = await seedClosedShifts(agency, [{ flags: ['missed'] }]);
   await phone.pressButton(/^Amara Obi/);
-  await phone.getText('Entered after it ended').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'timesheets-backdated-shift');
   await phone.pressButton('Add adjustment');
   await phone.pressButton('Save adjustment');
   await captureScreen(phone, 'timesheets-adjustment-errors', { hasSmallVariant: true });
@@ -122,13 +120,30 @@ test('approval and export of an unfinished period', async ({ agency }) => {
   await captureScreen(phone, 'timesheets-approving');
   await releaseApproval();
 
-  await phone.pressButton('Export payroll summary');
+  await phone.pressButton('Preview payroll summary');
   await captureScreen(phone, 'timesheets-early-export-dialog');
   await phone.answerDialog('Cancel');
   await phone.pressButton('Export');
+  await phone.getByRole('switch', 'Close early').click();
+  await captureScreen(phone, 'timesheets-close-early', { hasSmallVariant: true });
+  await phone.pressButton(/^Payroll summary/);
+  await captureScreen(phone, 'timesheets-close-early-dialog');
+  await phone.answerDialog('Cancel');
   await phone.setState({ isOnline: false });
   await phone.pressButton(/^Timesheet CSV/);
   await captureScreen(phone, 'timesheets-export-offline');
+});
+
+test('a line added to a closed period', async ({ agency }) => {
+  await seedExportedWeek(agency);
+  await approveLines(agency, [await createBackdatedLine(agency)]);
+  await expect(phone.getText('From earlier periods')).toBeVisible();
+  await captureScreen(phone, 'timesheets-carried-in');
+  await phone.pressButton('Previous period');
+  await expect(phone.getText('In a later period')).toBeVisible();
+  await captureScreen(phone, 'timesheets-carried-out', { hasSmallVariant: true });
+  await phone.pressButton('Export payroll summary');
+  await captureScreen(phone, 'timesheets-export-warning');
 });
 
 test('an empty period and the period picker', async () => {

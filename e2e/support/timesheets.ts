@@ -74,6 +74,26 @@ export function adjustLine(agency, request, callableName = 'addAdjustment') {
   return agency.callAs(agency.owner, callableName, { idempotencyKey: randomUUID(), ...request });
 }
 
+/** Enters a shift on 7 January, adjusts its draft line to 3 hours and returns the line's id. */
+export async function createBackdatedLine(agency) {
+  const lineId = await agency.createShift({
+    localStart: '2027-01-07T18:00',
+    localEnd: '2027-01-07T21:00',
+  });
+  await adjustLine(agency, { lineId, adjustmentMin: 180, reason: 'Cover arranged by phone' });
+  return lineId;
+}
+
+/** Approves 8 hours in each of last week and this week, then exports last week's payroll. */
+export async function seedExportedWeek(agency) {
+  await approveLines(
+    agency,
+    await seedClosedShifts(agency, [{ localStart: '2027-01-05T09:00' }, {}]),
+  );
+  const period = { fromDate: '2027-01-04', toDate: '2027-01-10' };
+  await agency.callAs(agency.owner, 'exportPayrollSummary', period);
+}
+
 export function requestTime(agency, request, member = agency.worker) {
   return agency.callAs(member, 'createTimeRequest', { idempotencyKey: randomUUID(), ...request });
 }
@@ -85,9 +105,9 @@ export async function selectPeriod(phone, label) {
   await expect(sheet).toBeHidden();
 }
 
-/** Waits for the first shared file and returns its rows without the header. */
-export async function readSharedRows(phone) {
-  await expect.poll(async () => (await phone.getState()).sharedFiles).toHaveLength(1);
-  const [{ csv }] = (await phone.getState()).sharedFiles;
+/** Waits for the shared file at `fileIndex` and returns its rows without the header. */
+export async function readSharedRows(phone, fileIndex = 0) {
+  await expect.poll(async () => (await phone.getState()).sharedFiles).toHaveLength(fileIndex + 1);
+  const { csv } = (await phone.getState()).sharedFiles[fileIndex];
   return csv.split('\r\n').slice(1, -1);
 }

@@ -10,6 +10,7 @@ import type {
   Shift,
   ShiftNote,
   Site,
+  SummaryExport,
   TimeRequest,
   TimesheetLine,
   User,
@@ -71,6 +72,7 @@ export function getAgencyCollections(firestore: Firestore, agencyId: string) {
     timesheetLines: getCollection<TimesheetLine>(firestore, `${path}/timesheetLines`),
     adjustments: getCollection<Adjustment>(firestore, `${path}/adjustments`),
     timeRequests: getCollection<TimeRequest>(firestore, `${path}/timeRequests`),
+    summaryExports: getCollection<SummaryExport>(firestore, `${path}/summaryExports`),
     messages: getCollection<Message>(firestore, `${path}/messages`),
     idempotencyRecords: getCollection<IdempotencyRecord>(firestore, `${path}/idempotencyRecords`),
   };

@@ -1,21 +1,19 @@
-import { formatCsvFileName, formatPayrollSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
+import { formatPayrollSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
 import { compact } from 'es-toolkit';
 
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
-import { readApprovedPeriod } from './readApprovedPeriod';
+import { prepareSummary } from './prepareSummary';
 
 export const exportPayrollSummary: AgencyHandler<'exportPayrollSummary'> = async (
-  period,
+  request,
   context,
 ) => {
-  const workers = sumLinesByGroup(await readApprovedPeriod(context, period), 'staff');
+  const { fileName, lines } = await prepareSummary('payroll', request, context);
+  const workers = sumLinesByGroup(lines, 'staff');
   const memberships = await readDocuments(
     context.firestore,
     workers.map(({ id }) => context.collections.memberships.doc(id)),
   );
-  return {
-    fileName: formatCsvFileName('payroll-summary', period),
-    csv: formatPayrollSummaryCsv(workers, compact(memberships)),
-  };
+  return { fileName, csv: formatPayrollSummaryCsv(workers, compact(memberships)) };
 };

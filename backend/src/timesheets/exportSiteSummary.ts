@@ -1,9 +1,9 @@
-import { formatCsvFileName, formatSiteSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
+import { formatSiteSummaryCsv, sumLinesByGroup } from '@dutymark/domain';
 
 import type { AgencyHandler } from '../platform/handler';
-import { readApprovedPeriod } from './readApprovedPeriod';
+import { prepareSummary } from './prepareSummary';
 
-export const exportSiteSummary: AgencyHandler<'exportSiteSummary'> = async (period, context) => {
-  const sites = sumLinesByGroup(await readApprovedPeriod(context, period), 'site');
-  return { fileName: formatCsvFileName('site-summary', period), csv: formatSiteSummaryCsv(sites) };
+export const exportSiteSummary: AgencyHandler<'exportSiteSummary'> = async (request, context) => {
+  const { fileName, lines } = await prepareSummary('site', request, context);
+  return { fileName, csv: formatSiteSummaryCsv(sumLinesByGroup(lines, 'site')) };
 };

@@ -17,7 +17,7 @@ import { useCurrentAgency } from '../data/currentAgency';
 import { useShiftHours } from '../data/shiftHours';
 import { useShiftRecords } from '../data/shiftRecords';
 import { Badge, Column, ListRow, Row, RowGroup, SectionHeading, Text } from '../ui';
-import { BackdatedShiftBanner } from './BackdatedShiftBanner';
+import { CarriedLineNote } from './CarriedLineNote';
 import { formatAdjustmentAuthor } from './formatAdjustmentAuthor';
 import { getLineStatusStyle } from './lineStatus';
 import { TimeRequestRow } from './TimeRequestRow';
@@ -28,13 +28,17 @@ function LineRow({ line }: { line: TimesheetLine }) {
       title={formatCount(line.verifiedMin, 'verified minute')}
       subtitle={`${formatDuration(line.scheduledMin)} scheduled`}
       trailing={<Text variant="bodyStrong">{formatDuration(line.verifiedMin)}</Text>}
-    />
+    >
+      <CarriedLineNote line={line} />
+    </ListRow>
   ) : (
     <ListRow
       title="Correction"
       subtitle={`On the timesheet for ${formatLocalDate(line.workDate)}`}
       trailing={<Badge {...getLineStatusStyle(line)} />}
-    />
+    >
+      <CarriedLineNote line={line} />
+    </ListRow>
   );
 }
 
@@ -100,7 +104,6 @@ export function ShiftHoursSection({ shift, omittedRequestId }: ShiftHoursSection
           </Text>
         </Row>
       </RowGroup>
-      <BackdatedShiftBanner shift={shift} line={shiftLine} />
       {requests.length > 0 && (
         <>
           <SectionHeading title="Requests" />

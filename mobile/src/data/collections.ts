@@ -8,6 +8,7 @@ import type {
   Shift,
   ShiftNote,
   Site,
+  SummaryExport,
   TimeRequest,
   TimesheetLine,
   User,
@@ -38,6 +39,7 @@ export function getAgencyCollections(firestore: Firestore, agencyId: string) {
     timesheetLines: getSubcollection<TimesheetLine>('timesheetLines'),
     adjustments: getSubcollection<Adjustment>('adjustments'),
     timeRequests: getSubcollection<TimeRequest>('timeRequests'),
+    summaryExports: getSubcollection<SummaryExport>('summaryExports'),
     messages: getSubcollection<Message>('messages'),
   };
 }

@@ -8,6 +8,7 @@ import { StaleBanner } from '../../components/QueryView';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { EmptyState, RowGroup, Screen, ScrollContent, TitleBar } from '../../ui';
+import { CarriedHoursSection } from './CarriedHoursSection';
 import { CorrectionLink } from './CorrectionLink';
 import { OwnLineRow } from './OwnLineRow';
 import { useOwnLines } from './useOwnLines';
@@ -32,6 +33,7 @@ export function MyHoursScreen() {
           onPrevious={showPreviousWeek}
           onNext={() => setWeekOffset(weekOffset + 1)}
         />
+        <CarriedHoursSection week={week} />
         {lines === undefined && <ListFallback result={result} />}
         {lines?.length === 0 && (
           <EmptyState

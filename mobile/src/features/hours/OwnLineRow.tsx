@@ -12,6 +12,7 @@ import {
 import { spacing } from '@dutymark/theme';
 import { StyleSheet } from 'react-native';
 
+import { CarriedLineNote } from '../../components/CarriedLineNote';
 import { DateBlock } from '../../components/DateBlock';
 import { formatAdjustmentAuthor } from '../../components/formatAdjustmentAuthor';
 import { getLineStatusStyle } from '../../components/lineStatus';
@@ -72,6 +73,7 @@ export function OwnLineRow({ line, onPress }: { line: OwnLine; onPress: () => vo
       {line.adjustments.map((adjustment) => (
         <AdjustmentText key={adjustment.id} adjustment={adjustment} />
       ))}
+      <CarriedLineNote line={line} />
     </ListRow>
   );
 }

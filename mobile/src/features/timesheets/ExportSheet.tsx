@@ -1,48 +1,23 @@
-import { formatCount, formatPeriod, type DateRange } from '@dutymark/domain';
-import type { LucideIcon } from 'lucide-react-native';
-import Banknote from 'lucide-react-native/icons/banknote';
-import Building2 from 'lucide-react-native/icons/building-2';
+import { formatPeriod, type DateRange } from '@dutymark/domain';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { ActivityIndicator } from 'react-native';
 
+import { ListFallback } from '../../components/ListFallback';
 import type { RecordFilter } from '../../components/recordFilter';
 import { useToday } from '../../data/currentAgency';
 import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
+import type { LiveResult } from '../../data/useLiveQuery';
 import { useServices } from '../../services/ServicesContext';
-import { Banner, IconTile, ListRow, RowGroup, Sheet, useTheme } from '../../ui';
-import { useSummaryExport } from './useSummaryExport';
-
-interface ExportRowProps {
-  title: string;
-  subtitle: string;
-  icon: LucideIcon;
-  action: { run: () => void; isPending: boolean };
-  isDisabled?: boolean;
-}
-
-function ExportRow({ icon, action, isDisabled = false, ...rowProps }: ExportRowProps) {
-  const { colors } = useTheme();
-  return (
-    <ListRow
-      {...rowProps}
-      titleTone={isDisabled ? 'muted' : undefined}
-      leading={<IconTile icon={icon} tone={isDisabled ? 'neutral' : 'accent'} />}
-      trailing={
-        action.isPending ? (
-          <ActivityIndicator aria-label="Exporting" color={colors.accent} />
-        ) : undefined
-      }
-      onPress={isDisabled || action.isPending ? undefined : action.run}
-    />
-  );
-}
+import { RowGroup, Sheet } from '../../ui';
+import type { Timesheet } from './buildTimesheet';
+import { ExportRow } from './ExportRow';
+import { SummaryExportSection } from './SummaryExportSection';
 
 interface ExportSheetProps {
   period: DateRange;
-  /** Applies to the timesheet only; a summary always covers the whole period. */
+  /** Applies to the timesheet CSV only; a summary always covers the whole period. */
   filter: RecordFilter;
-  draftCount: number;
+  result: LiveResult<Timesheet>;
   isOpen: boolean;
   onClose: () => void;
   onShowDrafts: () => void;
@@ -51,7 +26,7 @@ interface ExportSheetProps {
 export function ExportSheet({
   period,
   filter,
-  draftCount,
+  result,
   onShowDrafts,
   ...sheetProps
 }: ExportSheetProps) {
@@ -62,8 +37,6 @@ export function ExportSheet({
     const { fromDate, toDate } = period;
     await share.shareCsv(await exportTimesheet({ fromDate, toDate, ...filter }));
   });
-  const payrollExport = useSummaryExport('exportPayrollSummary', period);
-  const siteExport = useSummaryExport('exportSiteSummary', period);
   const isFiltered = filter.staffUserId !== null || filter.siteId !== null;
 
   function showDrafts(): void {
@@ -76,32 +49,15 @@ export function ExportSheet({
       <RowGroup>
         <ExportRow
           title="Timesheet CSV"
-          subtitle={`${isFiltered ? 'Lines that match your filters' : 'Every line'}, approved or not`}
+          subtitle={`${isFiltered ? 'Lines that match your filters' : 'Every line on these dates'}, approved or not`}
           icon={FileSpreadsheet}
           action={timesheetExport}
         />
-        <ExportRow
-          title="Payroll summary"
-          subtitle="Every worker’s total and payroll ID"
-          icon={Banknote}
-          action={payrollExport}
-          isDisabled={draftCount > 0}
-        />
-        <ExportRow
-          title="Site summary"
-          subtitle="Every site’s total, for invoicing"
-          icon={Building2}
-          action={siteExport}
-          isDisabled={draftCount > 0}
-        />
       </RowGroup>
-      {draftCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(draftCount, 'line')} still to approve`}
-          message="Summaries need every line approved, so no hours are left out."
-          action={{ label: 'Show', onPress: showDrafts }}
-        />
+      {result.data ? (
+        <SummaryExportSection period={period} timesheet={result.data} onShowDrafts={showDrafts} />
+      ) : (
+        <ListFallback result={result} />
       )}
     </Sheet>
   );

@@ -15,7 +15,7 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
   const { readyRows, periodLineCount, periodDraftCount } = timesheet;
   const isReadOnly = useIsReadOnly();
   const { approveLines, progress } = useLineApproval();
-  const payrollExport = useSummaryExport('exportPayrollSummary', period);
+  const payrollExport = useSummaryExport('payroll', { period, timesheet });
 
   async function confirmApproval(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -51,7 +51,7 @@ export function PeriodAction({ period, timesheet }: { period: DateRange; timeshe
   }
   return (
     <Button
-      label="Export payroll summary"
+      label={payrollExport.isFinal ? 'Export payroll summary' : 'Preview payroll summary'}
       icon={Share}
       isBusy={payrollExport.isPending}
       onPress={payrollExport.run}

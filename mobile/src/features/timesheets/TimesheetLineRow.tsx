@@ -15,6 +15,7 @@ import { PayableTime } from './PayableTime';
 function listBadges(row: TimesheetRow): BadgeProps[] {
   return compact<BadgeProps | false | undefined>([
     row.correctedLineId !== null && { label: 'Correction', tone: 'neutral' },
+    row.carryDirection !== null && { label: 'Carried over', tone: 'info' },
     row.pendingRequest && {
       label: `Asks for ${formatDuration(row.pendingRequest.claimedMin)}`,
       tone: 'info',

@@ -9,6 +9,7 @@ import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { EMPTY_FILTER } from '../../components/recordFilter';
 import { Button, Card, GroupedList, IconButton, Screen, TitleBar } from '../../ui';
 import type { TimesheetRow } from './buildTimesheet';
+import { ClosedPeriodBanner } from './ClosedPeriodBanner';
 import { EarlierDraftsBanner } from './EarlierDraftsBanner';
 import { ExportSheet } from './ExportSheet';
 import { GroupTotalsRow } from './GroupTotalsRow';
@@ -46,7 +47,9 @@ export function TimesheetsScreen() {
 
   function renderItem(item: TimesheetRow | GroupTotals) {
     if ('shiftId' in item) {
-      return <TimesheetLineRow row={item} hasDate={view === 'review'} />;
+      return (
+        <TimesheetLineRow row={item} hasDate={view === 'review' || item.carryDirection !== null} />
+      );
     }
     const filterField = view === 'site' ? 'siteId' : 'staffUserId';
     return (
@@ -80,6 +83,7 @@ export function TimesheetsScreen() {
               <PeriodTotals totals={timesheet?.totals} />
               {timesheet && <PeriodAction period={period} timesheet={timesheet} />}
             </Card>
+            {timesheet && <ClosedPeriodBanner period={period} timesheet={timesheet} />}
             <EarlierDraftsBanner beforeDate={period.fromDate} onReview={reviewPeriodOf} />
             <TimesheetFilters
               timesheet={timesheet}
@@ -113,7 +117,7 @@ export function TimesheetsScreen() {
       <ExportSheet
         period={period}
         filter={filter}
-        draftCount={timesheet?.periodDraftCount ?? 0}
+        result={result}
         isOpen={isExportOpen}
         onClose={() => setIsExportOpen(false)}
         onShowDrafts={() => showView('drafts')}

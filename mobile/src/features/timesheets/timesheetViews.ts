@@ -21,18 +21,33 @@ export function resolveView(view: TimesheetView, { rows, reviewRows }: Timesheet
   return isEmpty ? 'days' : view;
 }
 
+function buildSection(
+  key: string,
+  title: string,
+  items: TimesheetRow[],
+): ListSection<TimesheetRow> {
+  return { key, title, detail: formatDuration(sumLines(items).payableMin), items };
+}
+
+/** Carried rows come first, where a long period does not hide them. */
 function groupRowsByDate(rows: TimesheetRow[]): ListSection<TimesheetRow>[] {
-  return Object.entries(groupBy(rows, (row) => row.workDate)).map(([workDate, items]) => ({
-    key: workDate,
-    title: formatLocalDate(workDate),
-    detail: formatDuration(sumLines(items).payableMin),
-    items,
-  }));
+  const {
+    in: carriedInRows = [],
+    out: carriedOutRows = [],
+    ...rowsByDate
+  } = groupBy(rows, (row) => row.carryDirection ?? row.workDate);
+  return [
+    buildSection('in', 'From earlier periods', carriedInRows),
+    buildSection('out', 'In a later period', carriedOutRows),
+    ...Object.entries(rowsByDate).map(([workDate, items]) =>
+      buildSection(workDate, formatLocalDate(workDate), items),
+    ),
+  ];
 }
 
 export function listSections(
   view: TimesheetView,
-  { rows, reviewRows }: Timesheet,
+  { rows, countedRows, reviewRows }: Timesheet,
 ): ListSection<TimesheetRow | GroupTotals>[] {
   switch (view) {
     case 'review':
@@ -43,6 +58,6 @@ export function listSections(
       return groupRowsByDate(rows);
     case 'staff':
     case 'site':
-      return [{ key: view, items: sumLinesByGroup(rows, view) }];
+      return [{ key: view, items: sumLinesByGroup(countedRows, view) }];
   }
 }

@@ -44,6 +44,14 @@ export const exportDefinition = {
   result: z.custom<{ fileName: string; csv: string }>(),
 } as const;
 
+const summaryDefinition = {
+  ...exportDefinition,
+  request: exportPeriodSchema.safeExtend({
+    /** True closes the period; false gives a preview. The default is `hasPeriodEnded`. */
+    isFinal: z.boolean().nullish(),
+  }),
+} as const;
+
 export const timesheetCallables = {
   addAdjustment: {
     role: 'admin',
@@ -105,6 +113,6 @@ export const timesheetCallables = {
       siteId: idSchema.nullish(),
     }),
   },
-  exportPayrollSummary: exportDefinition,
-  exportSiteSummary: exportDefinition,
+  exportPayrollSummary: summaryDefinition,
+  exportSiteSummary: summaryDefinition,
 } satisfies AgencyCallableDefinitions;

@@ -25,6 +25,10 @@ export function countDays({ fromDate, toDate }: DateRange): number {
   return countDaysBetween(fromDate, toDate) + 1;
 }
 
+export function includesDate({ fromDate, toDate }: DateRange, date: LocalDate): boolean {
+  return fromDate <= date && date <= toDate;
+}
+
 function isCalendarMonth({ fromDate, toDate }: DateRange): boolean {
   const month = getMonthRange(fromDate);
   return fromDate === month.fromDate && toDate === month.toDate;

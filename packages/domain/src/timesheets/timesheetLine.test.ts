@@ -1,6 +1,6 @@
 import { buildShift } from '../shifts';
-import { buildTestShift, parseTestTime } from '../testing';
-import { buildTimesheetLine } from './timesheetLine';
+import { buildTestLine, buildTestShift, parseTestTime } from '../testing';
+import { buildCorrectionLine, buildTimesheetLine } from './timesheetLine';
 
 const clockInAt = parseTestTime('2027-01-12T09:00');
 
@@ -15,6 +15,14 @@ it('counts 0 minutes until the shift closes', () => {
   const shift = buildTestShift({ status: 'clocked_in', clockInAt });
 
   expect(buildTimesheetLine(shift)).toMatchObject({ verifiedMin: 0, isOpen: true });
+});
+
+it('does not copy carriedToDate to a correction line', () => {
+  const carriedLine = buildTestLine({ status: 'approved', carriedToDate: '2027-01-18' });
+
+  expect(buildCorrectionLine(carriedLine, 'line-2', '2027-01-27')).not.toHaveProperty(
+    'carriedToDate',
+  );
 });
 
 it('uses the local date, not the UTC date', () => {

@@ -1,3 +1,5 @@
+import { omit } from 'es-toolkit';
+
 import type { AssignedShift } from '../shifts/shift';
 import type { ShiftFlag } from '../shifts/shiftFlags';
 import { getDurationMin, getWeekStart, type Interval, type LocalDate } from '../time';
@@ -31,6 +33,8 @@ export interface TimesheetLine extends Interval {
   status: 'draft' | 'approved';
   approvedBy: string | null;
   approvedAt: number | null;
+  /** Present if `workDate` was closed at approval: the date on which summaries count the line. */
+  carriedToDate?: LocalDate;
   /** The approved line that this line corrects. */
   correctedLineId: string | null;
   /** Incremented by every write. */
@@ -101,7 +105,7 @@ export function buildCorrectionLine(
   workDate: LocalDate,
 ): TimesheetLine {
   return {
-    ...approvedLine,
+    ...omit(approvedLine, ['carriedToDate']),
     ...INITIAL_DRAFT_FIELDS,
     id,
     workDate,

@@ -1,0 +1,39 @@
+import { compareLines, formatAdjustment, getPayableMin, type DateRange } from '@dutymark/domain';
+import { useNavigation } from '@react-navigation/native';
+
+import { DateBlock } from '../../components/DateBlock';
+import { useCarriedLines } from '../../data/useCarriedLines';
+import { ListRow, RowGroup, Text } from '../../ui';
+
+/** The worker's lines of earlier weeks that are paid with `week`. The week's total omits them. */
+export function CarriedHoursSection({ week }: { week: DateRange }) {
+  const navigation = useNavigation();
+  const { data: carriedLines = [] } = useCarriedLines(week);
+  const lines = carriedLines.filter(
+    (line) => line.workDate < week.fromDate && getPayableMin(line) !== 0,
+  );
+  if (lines.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup>
+      {lines.sort(compareLines).map((line) => (
+        <ListRow
+          key={line.id}
+          title={line.siteName}
+          subtitle="Approved after the cut-off, so it’s paid with this week’s hours."
+          leading={<DateBlock date={line.workDate} />}
+          trailing={
+            <>
+              <Text variant="bodyStrong">{formatAdjustment(getPayableMin(line))}</Text>
+              <Text variant="caption" tone="info" align="right">
+                Carried over
+              </Text>
+            </>
+          }
+          onPress={() => navigation.navigate('ShiftDetail', { shiftId: line.shiftId })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
