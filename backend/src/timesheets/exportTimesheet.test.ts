@@ -31,6 +31,16 @@ it('includes both end dates and orders by date', async () => {
   expect(await listExportedNames()).toEqual(['2027-01-11', 'Amara Obi', '2027-01-17']);
 });
 
+it('orders lines with the same start by name, then by id', async () => {
+  await fixture.seedLine({ id: 'line-3', staffName: 'Abe', siteName: 'Ash' });
+  await fixture.seedLine({ id: 'line-1', staffName: 'Zoe' });
+  await fixture.seedLine({ id: 'line-2', staffName: 'Abe', siteName: 'Yew' });
+
+  const { csv } = await exportTimesheet();
+
+  expect(csv).toMatch(/Abe,Yew.*Abe,Ash.*Amara Obi.*Zoe/s);
+});
+
 it.each([
   [{ staffUserId: 'worker-2' }, ['Worker', 'Both']],
   [{ siteId: 'site-2' }, ['Site', 'Both']],

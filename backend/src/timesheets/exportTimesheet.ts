@@ -1,7 +1,7 @@
 import {
-  compareLines,
   formatCsvFileName,
   formatTimesheetCsv,
+  sortLines,
   TIMESHEET_CSV_FIELDS,
   type TimesheetCsvLine,
 } from '@dutymark/domain';
@@ -26,6 +26,6 @@ export const exportTimesheet: AgencyHandler<'exportTimesheet'> = async (
   const lines = await readExportDocuments(projection, period);
   return {
     fileName: formatCsvFileName('timesheet', period),
-    csv: formatTimesheetCsv(lines.sort(compareLines), context.agency.timezone),
+    csv: formatTimesheetCsv(sortLines(lines), context.agency.timezone),
   };
 };

@@ -1,4 +1,4 @@
-import { compareLines, sumLines, type TimeRequest, type TimesheetLine } from '@dutymark/domain';
+import { sortLines, sumLines, type TimeRequest, type TimesheetLine } from '@dutymark/domain';
 import { partition, sortBy } from 'es-toolkit';
 
 import { combineResults } from './combineResults';
@@ -18,7 +18,7 @@ export interface ShiftHours {
 function buildShiftHours(lines: TimesheetLine[], requests: TimeRequest[]): ShiftHours {
   const [shiftLines, correctionLines] = partition(lines, (line) => line.correctedLineId === null);
   return {
-    lines: [...shiftLines, ...correctionLines.sort(compareLines)],
+    lines: [...shiftLines, ...sortLines(correctionLines)],
     payableMin: sumLines(lines).payableMin,
     requests: sortBy(requests, ['createdAt']),
     pendingRequest: requests.find(({ status }) => status === 'pending'),

@@ -1,4 +1,4 @@
-import { compareLines, formatAdjustment, getPayableMin, type DateRange } from '@dutymark/domain';
+import { formatAdjustment, getPayableMin, sortLines, type DateRange } from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { DateBlock } from '../../components/DateBlock';
@@ -17,7 +17,7 @@ export function CarriedHoursSection({ week }: { week: DateRange }) {
   }
   return (
     <RowGroup>
-      {lines.sort(compareLines).map((line) => (
+      {sortLines(lines).map((line) => (
         <ListRow
           key={line.id}
           title={line.siteName}

@@ -1,9 +1,4 @@
-import {
-  compareLines,
-  type Adjustment,
-  type DateRange,
-  type TimesheetLine,
-} from '@dutymark/domain';
+import { sortLines, type Adjustment, type DateRange, type TimesheetLine } from '@dutymark/domain';
 import { sortBy } from 'es-toolkit';
 
 import { combineResults } from '../../data/combineResults';
@@ -33,5 +28,5 @@ export function useOwnLines(week: DateRange): LiveResult<OwnLine[]> {
     ),
     hasPendingRequest: data.requests.some(({ shiftId }) => shiftId === line.shiftId),
   }));
-  return { ...result, data: lines?.sort(compareLines) };
+  return { ...result, data: lines && sortLines(lines) };
 }

@@ -1,7 +1,7 @@
 import {
-  compareLines,
   isApprovable,
   isLineInSummary,
+  sortLines,
   sumLines,
   type DateRange,
   type LineTotals,
@@ -71,7 +71,7 @@ export function buildTimesheet(
     carryDirection: getCarryDirection(line),
   }));
   const [periodCountedRows, periodCarriedOutRows] = partition(periodRows, isCounted);
-  const rows = filterRecords(periodRows, filter).sort(compareLines);
+  const rows = sortLines(filterRecords(periodRows, filter));
   const countedRows = rows.filter(isCounted);
   const [reviewRows, otherRows] = partition(rows, needsReview);
   return {

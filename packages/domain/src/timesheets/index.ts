@@ -3,6 +3,7 @@ export * from './callables';
 export * from './formatCsv';
 export * from './lineTotals';
 export * from './payPeriod';
+export * from './sortLines';
 export * from './summaryExport';
 export * from './timeRequest';
 export * from './timesheetCsv';

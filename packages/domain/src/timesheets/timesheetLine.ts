@@ -59,16 +59,6 @@ export function isApprovable({ status, isOpen }: TimesheetLine): boolean {
   return status === 'draft' && !isOpen;
 }
 
-type SortFields = Pick<TimesheetLine, 'workDate' | 'startAt'>;
-
-/** Orders by `workDate`, then by scheduled start. */
-export function compareLines(first: SortFields, second: SortFields): number {
-  if (first.workDate === second.workDate) {
-    return first.startAt - second.startAt;
-  }
-  return first.workDate < second.workDate ? -1 : 1;
-}
-
 /** Returns revision 1 of the draft line for a clocked-in, completed or missed `shift`. */
 export function buildTimesheetLine(shift: AssignedShift): TimesheetLine {
   const { clockInAt, clockOutAt } = shift;
