@@ -14,8 +14,6 @@ interface DurationInputProps<Input extends FieldValues, Output> {
   name: FieldPathByValue<Input, DurationText>;
 }
 
-const NUMBER_INPUT_PROPS = { inputMode: 'numeric', placeholder: '0' } as const;
-
 /** Hours and minutes as one form field with one error. */
 export function DurationInput<Input extends FieldValues, Output>({
   form,
@@ -23,12 +21,19 @@ export function DurationInput<Input extends FieldValues, Output>({
 }: DurationInputProps<Input, Output>) {
   const { field, fieldState } = useController({ control: form.control, name });
   const duration: DurationText = field.value;
+  const error = fieldState.error?.message;
+  const inputProps = {
+    inputMode: 'numeric',
+    placeholder: '0',
+    error,
+    isErrorTextHidden: true,
+  } as const;
   return (
-    <Field label="Time" isLabelHidden error={fieldState.error?.message}>
+    <Field label="Time" isLabelHidden error={error}>
       <Row gap="md">
         <Column isFlexible>
           <TextField
-            {...NUMBER_INPUT_PROPS}
+            {...inputProps}
             label="Hours"
             value={duration.hours}
             onChangeText={(hours) => field.onChange({ ...duration, hours })}
@@ -36,7 +41,7 @@ export function DurationInput<Input extends FieldValues, Output>({
         </Column>
         <Column isFlexible>
           <TextField
-            {...NUMBER_INPUT_PROPS}
+            {...inputProps}
             ref={field.ref}
             label="Minutes"
             value={duration.minutes}

@@ -19,6 +19,8 @@ export interface TextFieldProps extends FieldProps, InputProps {
   trailing?: ReactNode;
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
+  /** Omits the text of `error`, for an input in a `Field` that displays it. */
+  isErrorTextHidden?: boolean;
 }
 
 const PASSWORD_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -32,6 +34,7 @@ export function TextField({
   icon: Icon,
   trailing,
   isPassword = false,
+  isErrorTextHidden = false,
   onFocus,
   onBlur,
   style,
@@ -52,7 +55,7 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       labelAction={labelAction}
       hint={hint}
-      error={error}
+      error={isErrorTextHidden ? undefined : error}
     >
       <View style={boxStyle}>
         {Icon && <Icon size={18} color={colors.mutedText} />}
