@@ -22,3 +22,13 @@ it.each([
 ])('describes %s', (_description, error, expectedText) => {
   expect(getErrorMessage(error)).toContain(expectedText);
 });
+
+it.each([
+  [366, 'An export covers up to 366 days.'],
+  [50_000, 'An export holds up to 50,000 lines.'],
+  [31_000_000, 'This file would be over the 31 MB limit for an export.'],
+])('names the exceeded export limit %d', (limit, expectedText) => {
+  expect(getErrorMessage({ details: { reason: 'export_too_large', limit } })).toContain(
+    expectedText,
+  );
+});

@@ -2,6 +2,20 @@ import { formatCount, formatLocalDate, LIMITS } from '@dutymark/domain';
 
 import { getErrorDetails, type ErrorDetails, type ErrorReason } from './errors';
 
+const BYTES_PER_MB = 1_000_000;
+
+/** `limit` is a count of days, lines or bytes. */
+function describeExportLimit(limit: number): string {
+  switch (limit) {
+    case LIMITS.exportDayCount:
+      return `An export covers up to ${formatCount(limit, 'day')}.`;
+    case LIMITS.exportLineCount:
+      return `An export holds up to ${formatCount(limit, 'line')}.`;
+    default:
+      return `This file would be over the ${limit / BYTES_PER_MB} MB limit for an export.`;
+  }
+}
+
 const ERROR_MESSAGES: Record<ErrorReason, string | ((details: ErrorDetails) => string)> = {
   offline: 'You’re offline. Connect and try again.',
   unreachable: 'We couldn’t reach Dutymark. Check your connection and try again.',
@@ -74,7 +88,7 @@ const ERROR_MESSAGES: Record<ErrorReason, string | ((details: ErrorDetails) => s
   request_pending: 'There’s already a request waiting for this shift.',
   request_resolved: 'This request has already been answered.',
   period_has_drafts: 'Approve every line in this period before exporting a summary.',
-  export_too_large: `An export covers up to ${formatCount(LIMITS.exportDayCount, 'day')} and ${formatCount(LIMITS.exportLineCount, 'line')}. Choose a shorter period.`,
+  export_too_large: ({ limit = 0 }) => `${describeExportLimit(limit)} Choose a shorter period.`,
 };
 
 /** Returns the display text for any thrown value. */
