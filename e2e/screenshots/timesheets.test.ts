@@ -125,6 +125,7 @@ test('approval and export of an unfinished period', async ({ agency }) => {
   await phone.answerDialog('Cancel');
   await phone.pressButton('Export');
   await phone.getByRole('switch', 'Close early').click();
+  await expect(phone.getText('1 line approved')).toBeHidden();
   await captureScreen(phone, 'timesheets-close-early', { hasSmallVariant: true });
   await phone.pressButton(/^Payroll summary/);
   await captureScreen(phone, 'timesheets-close-early-dialog');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getLocalDateTime, HOUR_MS } from '@dutymark/domain';
+import { getLocalDateTime, HOUR_MS, isShiftPending } from '@dutymark/domain';
 import { buildTestLocation, TEST_DEVICE, TEST_TIMEZONE } from '@dutymark/domain/testing';
 import fc from 'fast-check';
 
@@ -58,13 +58,15 @@ export const COMMANDS = {
     });
     model.shiftIds.push(...shiftIds);
   },
-  updateShift: (model, parameters) =>
-    callAsOwner(model, 'updateShift', {
-      // Most older shifts are locked.
-      shiftId: selectItem(model.shiftIds.slice(-2), parameters.index),
+  updateShift(model, parameters) {
+    // Most shifts are locked, so a pending one has priority.
+    const pendingShift = model.shifts.find((shift) => isShiftPending(shift, model.now));
+    return callAsOwner(model, 'updateShift', {
+      shiftId: pendingShift?.id ?? selectItem(model.shiftIds, parameters.index),
       assignment: { staffUserId: selectItem(model.userIds, parameters.userIndex) },
       times: buildTimes(model, parameters),
-    }),
+    });
+  },
   cancelShift: (model, { index }) =>
     callAsOwner(model, 'cancelShift', { shiftId: selectItem(model.shiftIds, index) }),
   clockIn(model, { index }) {

@@ -21,7 +21,7 @@ export function CarriedHoursSection({ week }: { week: DateRange }) {
         <ListRow
           key={line.id}
           title={line.siteName}
-          subtitle="Approved after the cut-off, so it’s paid with this week’s hours."
+          subtitle="Paid with this week’s hours"
           leading={<DateBlock date={line.workDate} />}
           trailing={
             <>

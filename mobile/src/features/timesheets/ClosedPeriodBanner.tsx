@@ -4,6 +4,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import { Banner } from '../../ui';
 import type { Timesheet } from './buildTimesheet';
 
+function isPeriodCovered(period: DateRange, closedPeriods: DateRange[]): boolean {
+  return listDates(period).every((date) => isDateClosed(date, closedPeriods));
+}
+
 interface ClosedPeriodBannerProps {
   period: DateRange;
   timesheet: Timesheet;
@@ -11,9 +15,10 @@ interface ClosedPeriodBannerProps {
 
 export function ClosedPeriodBanner({ period, timesheet }: ClosedPeriodBannerProps) {
   const { summaryExports, periodCarriedOutCount } = timesheet;
-  if (!listDates(period).every((date) => isDateClosed(date, summaryExports))) {
+  if (!isPeriodCovered(period, summaryExports)) {
     return null;
   }
+  const payrollExports = summaryExports.filter(({ type }) => type === 'payroll');
   const laterHours =
     periodCarriedOutCount === 0
       ? 'Hours added from now on go'
@@ -22,7 +27,11 @@ export function ClosedPeriodBanner({ period, timesheet }: ClosedPeriodBannerProp
     <Banner
       tone="info"
       icon={Lock}
-      title="Exported and closed"
+      title={
+        isPeriodCovered(period, payrollExports)
+          ? 'Closed, payroll exported'
+          : 'Closed, payroll still to export'
+      }
       message={`These totals won’t change. ${laterHours} into a later period.`}
     />
   );

@@ -49,7 +49,7 @@ export function ExportSheet({
       <RowGroup>
         <ExportRow
           title="Timesheet CSV"
-          subtitle={`${isFiltered ? 'Lines that match your filters' : 'Every line on these dates'}, approved or not`}
+          subtitle={`${isFiltered ? 'Lines that match your filters' : 'Every line by date'}, approved or not`}
           icon={FileSpreadsheet}
           action={timesheetExport}
         />
