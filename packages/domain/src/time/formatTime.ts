@@ -1,7 +1,13 @@
 import moment from 'moment-timezone';
 
 import { SECOND_MS, type Interval } from './durations';
-import { getLocalDate, type DateRange, type LocalDate, type LocalTime } from './localTime';
+import {
+  getLocalDate,
+  getLocalTime,
+  type DateRange,
+  type LocalDate,
+  type LocalTime,
+} from './localTime';
 
 export interface TimeFormat {
   timezone: string;
@@ -47,7 +53,7 @@ export function formatLocalTime(time: LocalTime, is24Hour: boolean): string {
 }
 
 export function formatTime(instant: number, { timezone, is24Hour }: TimeFormat): string {
-  return moment.tz(instant, timezone).format(is24Hour ? 'HH:mm' : 'h:mm a');
+  return is24Hour ? getLocalTime(instant, timezone) : moment.tz(instant, timezone).format('h:mm a');
 }
 
 export function formatTimeWithSeconds(instant: number, { timezone, is24Hour }: TimeFormat): string {

@@ -1,7 +1,7 @@
 import { invariant } from 'es-toolkit';
 import moment from 'moment-timezone';
 
-import { MINUTE_MS, type Interval } from './durations';
+import { DAY_MS, MINUTE_MS, type Interval } from './durations';
 
 /** `YYYY-MM-DD`, with no time zone. */
 export type LocalDate = string;
@@ -18,6 +18,22 @@ export interface DateRange {
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DATE_TIME_FORMAT = 'YYYY-MM-DDTHH:mm';
+
+function getZone(timezone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timezone);
+  invariant(zone, `Unknown timezone "${timezone}".`);
+  return zone;
+}
+
+// A wall time is a local date and time in epoch milliseconds, as if its zone were UTC. Exports and
+// week copies convert every row, and building a moment for each is several times slower.
+function parseWallTime(localDateTime: LocalDateTime): number {
+  return Date.parse(`${localDateTime}:00Z`);
+}
+
+function formatWallTime(wallTime: number): LocalDateTime {
+  return new Date(wallTime).toISOString().slice(0, DATE_TIME_FORMAT.length);
+}
 
 export function isValidTimezone(timezone: string): boolean {
   return moment.tz.names().includes(timezone);
@@ -48,16 +64,13 @@ export function getLocalTime(instant: number, timezone: string): LocalTime {
 }
 
 export function getLocalDateTime(instant: number, timezone: string): LocalDateTime {
-  // Exports call this for every row, and building a zoned moment is several times slower.
-  const zone = moment.tz.zone(timezone);
-  invariant(zone, `Unknown timezone "${timezone}".`);
-  const wallTime = new Date(instant - zone.utcOffset(instant) * MINUTE_MS);
-  return wallTime.toISOString().slice(0, DATE_TIME_FORMAT.length);
+  return formatWallTime(instant - getZone(timezone).utcOffset(instant) * MINUTE_MS);
 }
 
 /** A nonexistent local time moves forward by the gap; an ambiguous one is its first occurrence. */
 export function getInstant(localDateTime: LocalDateTime, timezone: string): number {
-  return moment.tz(localDateTime, DATE_TIME_FORMAT, timezone).valueOf();
+  const wallTime = parseWallTime(localDateTime);
+  return wallTime + getZone(timezone).parse(wallTime) * MINUTE_MS;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
@@ -66,7 +79,7 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Adds to the zone-free value, which keeps the wall time across DST transitions. */
 export function addDaysToDateTime(localDateTime: LocalDateTime, dayCount: number): LocalDateTime {
-  return moment.utc(localDateTime).add(dayCount, 'days').format(DATE_TIME_FORMAT);
+  return formatWallTime(parseWallTime(localDateTime) + dayCount * DAY_MS);
 }
 
 /** Returns `toDate - fromDate` in days. */
