@@ -1,4 +1,4 @@
-import { DAY_MS } from '@dutymark/domain';
+import { HOUR_MS } from '@dutymark/domain';
 import { buildTestMembership, buildTestShift } from '@dutymark/domain/testing';
 import { chunk, range } from 'es-toolkit';
 
@@ -8,23 +8,24 @@ let fixture;
 beforeEach(async () => {
   fixture = await createScheduleFixture();
 });
+afterEach(() => jest.restoreAllMocks());
 
-/** Seeds `workerCount` workers with five shifts each in the source week. */
-async function seedFullWeek(workerCount) {
+/** Seeds `workerCount` workers, each with `shiftCount` consecutive one-hour shifts. */
+async function seedFullWeek(workerCount, shiftCount) {
   const { collections, dependencies, site } = fixture;
-  const { startAt, endAt } = buildTestShift();
+  const { startAt } = buildTestShift();
   const userIds = range(workerCount).map((index) => `worker-${index}`);
   for (const batchUserIds of chunk(userIds, 80)) {
     const batch = dependencies.firestore.batch();
     for (const userId of batchUserIds) {
       batch.set(collections.memberships.doc(userId), buildTestMembership({ userId }));
-      for (const dayIndex of range(5)) {
+      for (const shiftIndex of range(shiftCount)) {
         const shift = buildTestShift({
-          id: `${userId}-${dayIndex}`,
+          id: `${userId}-${shiftIndex}`,
           siteId: site.id,
           staffUserId: userId,
-          startAt: startAt + dayIndex * DAY_MS,
-          endAt: endAt + dayIndex * DAY_MS,
+          startAt: startAt + (shiftIndex - 1) * HOUR_MS,
+          endAt: startAt + shiftIndex * HOUR_MS,
         });
         batch.set(collections.shifts.doc(shift.id), shift);
       }
@@ -113,15 +114,36 @@ it.each(['2027-01-11', '2027-01-19', 'soon'])(
   },
 );
 
-it.each([80, 1000])(
-  'copies five shifts each for %i workers, with one message each',
-  async (workerCount) => {
-    await seedFullWeek(workerCount);
+it.each([
+  { workerCount: 80, shiftCount: 5, expectedCommitCount: 1 },
+  { workerCount: 40, shiftCount: 28, expectedCommitCount: 3 },
+  { workerCount: 1000, shiftCount: 5, expectedCommitCount: 10 },
+])(
+  'copies $shiftCount shifts each for $workerCount workers, 500 at most in a commit, with one message each',
+  async ({ workerCount, shiftCount, expectedCommitCount }) => {
+    await seedFullWeek(workerCount, shiftCount);
+    const runTransaction = jest.spyOn(fixture.dependencies.firestore, 'runTransaction');
 
     const summary = await fixture.copyWeek();
 
-    expect(summary).toMatchObject({ copiedCount: 5 * workerCount, unassignedCount: 0 });
-    expect(await countDocuments('shifts')).toBe(10 * workerCount);
+    expect(summary).toMatchObject({ copiedCount: shiftCount * workerCount, unassignedCount: 0 });
+    expect(await countDocuments('shifts')).toBe(2 * shiftCount * workerCount);
     expect(await countDocuments('messages')).toBe(workerCount);
+    expect(runTransaction).toHaveBeenCalledTimes(expectedCommitCount);
   },
 );
+
+it('emails each worker once when a failed batch is completed by a repeat', async () => {
+  await seedFullWeek(20, 28);
+  const { firestore } = fixture.dependencies;
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  jest
+    .spyOn(firestore, 'runTransaction')
+    .mockImplementationOnce(runTransaction)
+    .mockRejectedValueOnce(new Error('Unavailable.'));
+
+  await expect(fixture.copyWeek()).rejects.toThrow('Unavailable.');
+  await fixture.copyWeek();
+
+  expect(fixture.emails).toHaveLength(20);
+});

@@ -12,16 +12,21 @@ import {
 } from '@dutymark/domain';
 import { chunk, compact, groupBy, partition, sortBy, uniq } from 'es-toolkit';
 
+import { deliverMessages } from '../messages/deliverMessages';
+import type { QueuedMessage } from '../messages/writeMessage';
 import { getDocuments, readDocuments } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
 import { hashText } from '../platform/tokens';
-import { runTransaction } from '../platform/transactions';
+import { commitWithMessages } from '../platform/transactions';
 import { querySchedulableMembers } from '../team/memberQueries';
 import { buildOverlapQuery } from './shiftQueries';
 import { writeScheduleChanges } from './writeScheduleChanges';
 
-/** About 500 shifts, which is well below Firestore's 10 MiB limit on a commit. */
-const WORKERS_PER_BATCH = 100;
+/**
+ * Firestore limits a commit to 10 MiB, index entries included. A shift with its entries, the
+ * longest instructions and a message of its own takes about 18 kB.
+ */
+const MAX_BATCH_SHIFT_COUNT = 500;
 
 async function readCopyInput(
   scope: AgencyScope,
@@ -60,15 +65,20 @@ async function readCopyInput(
 function splitIntoBatches(copies: ShiftCopy[]): ShiftCopy[][] {
   const getGroupKey = ({ source }: ShiftCopy) => source.staffUserId ?? source.id;
   const groups = Object.values(groupBy(sortBy(copies, [getGroupKey]), getGroupKey));
-  return chunk(groups, WORKERS_PER_BATCH).map((batch) => batch.flat());
+  const batches: ShiftCopy[][] = [];
+  for (const group of groups.flatMap((group) => chunk(group, MAX_BATCH_SHIFT_COUNT))) {
+    const lastBatch = batches.at(-1);
+    if (lastBatch !== undefined && lastBatch.length + group.length <= MAX_BATCH_SHIFT_COUNT) {
+      lastBatch.push(...group);
+    } else {
+      batches.push(group);
+    }
+  }
+  return batches;
 }
 
-/** Plans `batch` again from transactional reads, then stores and returns that plan. */
-function commitBatch(
-  scope: AgencyScope,
-  input: WeekCopyInput,
-  batch: ShiftCopy[],
-): Promise<WeekCopyPlan> {
+/** Plans `batch` again from transactional reads, then stores that plan and its messages. */
+function commitBatch(scope: AgencyScope, input: WeekCopyInput, batch: ShiftCopy[]) {
   const { memberships, shifts, sites } = scope.collections;
   const copies = batch.map(({ copy }) => copy);
   const userIds = uniq(compact(batch.map(({ source }) => source.staffUserId))).sort();
@@ -79,7 +89,7 @@ function commitBatch(
     .where('staffUserId', '>=', userIds[0] ?? '')
     .where('staffUserId', '<=', userIds.at(-1) ?? '');
 
-  return runTransaction(scope, async (transaction, queueMessage) => {
+  return commitWithMessages(scope, async (transaction, queueMessage) => {
     const [storedCopies, storedMembers, storedSites, existingShifts] = await Promise.all([
       readDocuments(transaction, copyReferences),
       readDocuments(transaction, memberReferences),
@@ -112,10 +122,17 @@ export const copyWeek: AgencyHandler<'copyWeek'> = async (request, context) => {
   }
 
   const committedPlan: WeekCopyPlan = { copies: [], skipReasons: previewPlan.skipReasons };
-  for (const batch of splitIntoBatches(previewPlan.copies)) {
-    const { copies, skipReasons } = await commitBatch(context, input, batch);
-    committedPlan.copies.push(...copies);
-    committedPlan.skipReasons.push(...skipReasons);
+  const queuedMessages: QueuedMessage[] = [];
+  try {
+    for (const batch of splitIntoBatches(previewPlan.copies)) {
+      const { result, messages } = await commitBatch(context, input, batch);
+      committedPlan.copies.push(...result.copies);
+      committedPlan.skipReasons.push(...result.skipReasons);
+      queuedMessages.push(...messages);
+    }
+  } finally {
+    // One delivery for all committed batches, so the call waits for email only once.
+    await deliverMessages(context, queuedMessages);
   }
   return summarizeWeekCopy(committedPlan);
 };
