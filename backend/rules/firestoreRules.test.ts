@@ -35,6 +35,7 @@ const SERVER_ONLY_PATHS = [
   'signInTokens/seeded',
   'reservedUserIds/seeded',
   'rateLimits/seeded',
+  'pendingEmails/seeded',
   `${AGENCY_PATH}/idempotencyRecords/seeded`,
 ];
 

@@ -29,14 +29,14 @@ function endTrialAt(localDateTime, overrides = {}) {
     .update({ trialEndsAt, nextActionAt: trialEndsAt, ...overrides });
 }
 
-it.each([10, 100])('runs two empty queries when none of %i shifts is due', async (shiftCount) => {
+it.each([10, 100])('runs three empty queries when none of %i shifts is due', async (shiftCount) => {
   await seedShifts(shiftCount);
   const runQuery = jest.spyOn(Query.prototype, 'get');
 
   await fixture.runJobsAt('2027-01-12T07:00');
 
   const snapshots = await Promise.all(runQuery.mock.results.map(({ value }) => value));
-  expect(snapshots).toHaveLength(2);
+  expect(snapshots).toHaveLength(3);
   expect(sumBy(snapshots, ({ size }) => size)).toBe(0);
 });
 

@@ -9,6 +9,7 @@ import type { Dependencies } from '../platform/dependencies';
 import { readPages, requireDocument } from '../platform/documents';
 import { attemptStep } from './attemptStep';
 import { processDueShifts } from './processDueShifts';
+import { sendPendingEmails } from './sendPendingEmails';
 
 const PAGE_SIZE = 500;
 const AGENCY_CONCURRENCY = 20;
@@ -43,10 +44,9 @@ async function runAgencyJobs(
   await deliverMessages(scope, [...(planMessages ?? []), ...shiftMessages]);
 }
 
-/** Processes every shift and agency whose `nextActionAt` is due. Runs can repeat and overlap. */
-export async function runScheduledJobs(dependencies: Dependencies): Promise<void> {
-  const { firestore, timeProvider } = dependencies;
-  const now = await timeProvider.getNow();
+/** Processes every shift and agency whose `nextActionAt` is due. */
+async function processDueActions(dependencies: Dependencies, now: number): Promise<void> {
+  const { firestore } = dependencies;
   const allShifts: Query = firestore.collectionGroup('shifts');
   const [dueShifts, dueAgencies] = await Promise.all([
     listDueDocuments(allShifts as Query<Shift>, now),
@@ -64,4 +64,13 @@ export async function runScheduledJobs(dependencies: Dependencies): Promise<void
       ),
     { concurrency: AGENCY_CONCURRENCY },
   );
+}
+
+/** Runs can repeat and overlap. */
+export async function runScheduledJobs(dependencies: Dependencies): Promise<void> {
+  const now = await dependencies.timeProvider.getNow();
+  await Promise.all([
+    attemptStep('the due actions', processDueActions(dependencies, now)),
+    attemptStep('the pending emails', sendPendingEmails(dependencies, now)),
+  ]);
 }

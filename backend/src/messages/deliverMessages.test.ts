@@ -52,6 +52,15 @@ it('emails a worker with a push token when there is no push sender', async () =>
   expect(fixture.emails).toHaveLength(1);
 });
 
+it('reads no recipient for a reminder when there is no push sender', async () => {
+  fixture.dependencies.pushSender = null;
+  const getAll = jest.spyOn(fixture.dependencies.firestore, 'getAll');
+
+  await sendTestMessage(fixture.worker, { topic: 'shift_reminder' });
+
+  expect(getAll).not.toHaveBeenCalled();
+});
+
 it('escapes the body in the HTML email', async () => {
   await sendTestMessage(fixture.worker, { body: '<b>Tea</b> & cake' });
 

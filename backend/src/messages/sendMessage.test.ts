@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildTestMembership, parseTestTime } from '@dutymark/domain/testing';
 import { range } from 'es-toolkit';
 
+import { runScheduledJobs } from '../jobs/runScheduledJobs';
 import { createTestAgency } from '../testing/createTestAgency';
 
 let fixture;
@@ -71,7 +72,7 @@ it('applies concurrent calls with the same idempotencyKey once', async () => {
   expect(fixture.emails).toHaveLength(1);
 });
 
-it('sends to 1,000 recipients', async () => {
+it('sends to 1,000 recipients, whose emails the job sends', async () => {
   const batch = fixture.dependencies.firestore.batch();
   for (const index of range(999)) {
     const member = buildTestMembership({ agencyId: fixture.agency.id, userId: `worker-${index}` });
@@ -80,6 +81,9 @@ it('sends to 1,000 recipients', async () => {
   await batch.commit();
 
   expect(await sendMessage()).toEqual({ recipientCount: 1000 });
+  expect(fixture.emails).toEqual([]);
+
+  await runScheduledJobs(fixture.dependencies);
   expect(fixture.emails).toHaveLength(1000);
 });
 

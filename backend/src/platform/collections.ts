@@ -17,6 +17,8 @@ import type {
 } from '@dutymark/domain';
 import type { CollectionReference, Firestore, Timestamp } from 'firebase-admin/firestore';
 
+import type { Email } from './dependencies';
+
 /** A Firestore TTL policy deletes the document some time after `deleteAt`. */
 interface ExpiringDocument {
   deleteAt: Timestamp;
@@ -44,6 +46,14 @@ interface IdempotencyRecord extends ExpiringDocument {
   resultJson: string;
 }
 
+/** The email of inbox messages, stored until the job sends it. An email with a token is never stored. */
+export interface PendingEmail {
+  agencyId: string;
+  email: Email;
+  attemptCount: number;
+  nextAttemptAt: number;
+}
+
 function getCollection<Document>(firestore: Firestore, path: string) {
   return firestore.collection(path) as CollectionReference<Document, Document & object>;
 }
@@ -56,6 +66,7 @@ export function getRootCollections(firestore: Firestore) {
     signInTokens: getCollection<SignInToken>(firestore, 'signInTokens'),
     reservedUserIds: getCollection<ReservedUserId>(firestore, 'reservedUserIds'),
     rateLimits: getCollection<RateLimit>(firestore, 'rateLimits'),
+    pendingEmails: getCollection<PendingEmail>(firestore, 'pendingEmails'),
   };
 }
 

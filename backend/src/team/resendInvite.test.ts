@@ -29,6 +29,20 @@ it('renews an expired invite without another seat', async () => {
   expect(fixture.emails[1].text).toContain(secondInvite.inviteUrl);
 });
 
+it('sets hasInviteEmailFailed until an invite email is sent, and stores no email', async () => {
+  const readMember = () => fixture.readDocument('memberships', firstInvite.userId);
+  jest
+    .spyOn(fixture.dependencies.mailer, 'send')
+    .mockRejectedValueOnce(new Error('451 Try later.'));
+
+  await resendInvite(firstInvite);
+  expect(await readMember()).toMatchObject({ hasInviteEmailFailed: true });
+  expect((await fixture.rootCollections.pendingEmails.get()).empty).toBe(true);
+
+  await resendInvite(firstInvite);
+  expect(await readMember()).not.toHaveProperty('hasInviteEmailFailed');
+});
+
 it('refuses an active member', async () => {
   await expect(resendInvite(fixture.worker)).toBeRefused('member_not_invited');
 });

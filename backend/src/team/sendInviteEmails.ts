@@ -1,14 +1,13 @@
-import { INVITE_LIFETIME_DAYS, type IssuedInvite } from '@dutymark/domain';
-import { chunk } from 'es-toolkit';
+import { INVITE_LIFETIME_DAYS, MINUTE_MS, type IssuedInvite } from '@dutymark/domain';
 
-import { attemptDelivery } from '../platform/attemptDelivery';
 import type { Email } from '../platform/dependencies';
 import type { AgencyContext } from '../platform/handler';
 import { renderEmail } from '../platform/renderEmail';
+import { sendEmails } from '../platform/sendEmails';
 import type { UnsentInvite } from './writeInvites';
 
-// Equal to nodemailer's pool size, so no email spends its timeout waiting for a connection.
-const EMAIL_BATCH_SIZE = 5;
+/** Allows 1.2 s for each email of the largest import, and ends well before `importStaff` times out. */
+const SEND_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const ROLE_DESCRIPTIONS = {
   staff: 'see your shifts, clock in on site and check your hours',
@@ -29,28 +28,29 @@ function renderInviteEmail({ member, inviteUrl }: UnsentInvite, senderName: stri
   });
 }
 
-/** Sends in batches. Once a whole batch fails, the remaining emails are reported as not sent. */
+/**
+ * An invite email holds its token, so it is never stored for a retry. An unsent one is reported in
+ * the result and as `hasInviteEmailFailed` on the membership.
+ */
 export async function sendInviteEmails(
-  { mailer, member: sender }: AgencyContext,
+  { collections, mailer, member: sender }: AgencyContext,
   invites: UnsentInvite[],
 ): Promise<IssuedInvite[]> {
-  const sendResults: boolean[] = [];
-  for (const batch of chunk(invites, EMAIL_BATCH_SIZE)) {
-    const batchResults = await Promise.all(
-      batch.map((invite) =>
-        attemptDelivery('email', mailer.send(renderInviteEmail(invite, sender.name))),
-      ),
-    );
-    sendResults.push(...batchResults);
-    if (!batchResults.includes(true)) {
-      break;
-    }
-  }
-  return invites.map(({ member: { userId, name, email }, inviteUrl }, index) => ({
+  const emails = invites.map((invite) => renderInviteEmail(invite, sender.name));
+  const sendResults = await sendEmails(mailer, emails, SEND_TIMEOUT_MS);
+  const issuedInvites = invites.map(({ member: { userId, name, email }, inviteUrl }, index) => ({
     userId,
     name,
     email,
     inviteUrl,
-    isEmailSent: sendResults[index] ?? false,
+    isEmailSent: sendResults[index] === true,
   }));
+  await Promise.all(
+    issuedInvites
+      .filter(({ isEmailSent }) => !isEmailSent)
+      .map(({ userId }) =>
+        collections.memberships.doc(userId).update({ hasInviteEmailFailed: true }),
+      ),
+  );
+  return issuedInvites;
 }

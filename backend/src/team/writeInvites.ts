@@ -1,4 +1,5 @@
 import { buildLinkUrl, DAY_MS, INVITE_LIFETIME_DAYS, type Membership } from '@dutymark/domain';
+import { omit } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { AgencyScope } from '../platform/handler';
@@ -33,7 +34,10 @@ export async function writeInvites(
     const { agencyId, userId, email, name } = member;
     const token = generateToken();
     const inviteReference = getInviteReference(scope, userId);
-    transaction.set(collections.memberships.doc(userId), { ...member, inviteExpiresAt: expiresAt });
+    transaction.set(collections.memberships.doc(userId), {
+      ...omit(member, ['hasInviteEmailFailed']),
+      inviteExpiresAt: expiresAt,
+    });
     transaction.set(inviteReference, {
       id: inviteReference.id,
       agencyId,

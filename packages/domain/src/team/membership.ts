@@ -22,6 +22,8 @@ export interface Membership {
   acceptedAt: number | null;
   /** Expiry of the current invite; null unless `status` is `invited`. */
   inviteExpiresAt: number | null;
+  /** Set if the email of the latest invite was not sent. It applies only while `invited`. */
+  hasInviteEmailFailed?: boolean;
   /** Epoch milliseconds. An ID token with an earlier `auth_time` is refused. */
   minAuthTime: number;
   /** Whether an admin receives alerts by email in addition to the inbox. */

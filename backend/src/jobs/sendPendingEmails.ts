@@ -1,0 +1,78 @@
+import { MINUTE_MS, SECOND_MS } from '@dutymark/domain';
+import { forEachAsync } from 'es-toolkit';
+import { GrpcStatus, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { logger } from 'firebase-functions/logger';
+
+import { attemptDelivery } from '../platform/attemptDelivery';
+import { getRootCollections, type PendingEmail } from '../platform/collections';
+import { SMTP_CONNECTION_COUNT } from '../platform/createSmtpMailer';
+import type { Dependencies, Mailer } from '../platform/dependencies';
+import { attemptStep } from './attemptStep';
+
+const MAX_EMAILS_PER_RUN = 2000;
+/** Ends a run before the next one is due, so a backlog does not delay reminders. */
+const RUN_TIMEOUT_MS = 50 * SECOND_MS;
+/** Doubles after each attempt. It is at least the job's timeout, so a claim outlasts its run. */
+const FIRST_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const MAX_ATTEMPT_COUNT = 8;
+
+const CLAIM_CONFLICT_CODES: unknown[] = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
+
+type PendingEmailSnapshot = QueryDocumentSnapshot<PendingEmail>;
+
+/** Schedules the next attempt. Returns false if an overlapping run has claimed the email. */
+async function claimEmail(snapshot: PendingEmailSnapshot, now: number): Promise<boolean> {
+  const { attemptCount } = snapshot.data();
+  const nextAttemptAt = now + FIRST_RETRY_DELAY_MS * 2 ** attemptCount;
+  try {
+    await snapshot.ref.update(
+      { attemptCount: attemptCount + 1, nextAttemptAt },
+      { lastUpdateTime: snapshot.updateTime },
+    );
+    return true;
+  } catch (error) {
+    if (CLAIM_CONFLICT_CODES.includes((error as { code?: unknown }).code)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+async function sendPendingEmail(
+  mailer: Mailer,
+  snapshot: PendingEmailSnapshot,
+  now: number,
+): Promise<void> {
+  if (!(await claimEmail(snapshot, now))) {
+    return;
+  }
+  const { agencyId, attemptCount, email } = snapshot.data();
+  if (await attemptDelivery('email', mailer.send(email))) {
+    await snapshot.ref.delete();
+  } else if (attemptCount + 1 >= MAX_ATTEMPT_COUNT) {
+    logger.error(
+      `Email "${snapshot.id}" of agency "${agencyId}" is discarded after ${MAX_ATTEMPT_COUNT} failed attempts.`,
+    );
+    await snapshot.ref.delete();
+  }
+}
+
+/** Sends the stored emails that are due, oldest first. The rest stay due for the next run. */
+export async function sendPendingEmails(
+  { firestore, mailer }: Dependencies,
+  now: number,
+): Promise<void> {
+  const deadline = performance.now() + RUN_TIMEOUT_MS;
+  const { pendingEmails } = getRootCollections(firestore);
+  const dueQuery = pendingEmails.where('nextAttemptAt', '<=', now).orderBy('nextAttemptAt');
+  const { docs } = await dueQuery.limit(MAX_EMAILS_PER_RUN).get();
+  await forEachAsync(
+    docs,
+    async (snapshot) => {
+      if (performance.now() < deadline) {
+        await attemptStep(`email "${snapshot.id}"`, sendPendingEmail(mailer, snapshot, now));
+      }
+    },
+    { concurrency: SMTP_CONNECTION_COUNT },
+  );
+}
