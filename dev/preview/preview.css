@@ -43,3 +43,12 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The stack's browser build sets `display: none`, so
+ * FlashList measures each row as 0 high and then mounts every row.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
