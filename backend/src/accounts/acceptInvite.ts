@@ -1,6 +1,7 @@
 import type { Invite } from '@dutymark/domain';
 import type { UserRecord } from 'firebase-admin/auth';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
 import { commitTransaction } from '../platform/commitTransaction';
 import { readDocuments } from '../platform/documents';
@@ -64,12 +65,15 @@ export const acceptInvite: AccountHandler<'acceptInvite'> = async (
       readDocuments(transaction, [users.doc(account.uid)]),
     ]);
     transaction.update(invites.doc(invite.id), { usedAt: now });
-    transaction.update(memberships.doc(account.uid), {
-      status: 'active',
-      acceptedAt: now,
-      inviteExpiresAt: null,
-      minAuthTime: getMinAuthTime(account),
-    });
+    transaction.update(
+      memberships.doc(account.uid),
+      addWriteTime({
+        status: 'active',
+        acceptedAt: now,
+        inviteExpiresAt: null,
+        minAuthTime: getMinAuthTime(account),
+      }),
+    );
     if (user === undefined) {
       transaction.set(users.doc(account.uid), buildUser(member));
     }

@@ -8,6 +8,7 @@ import {
 } from '@dutymark/domain';
 import { invariant } from 'es-toolkit';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getAgencyCollections, getRootCollections } from '../platform/collections';
 import { commitTransaction } from '../platform/commitTransaction';
 import { getDocuments, readDocuments } from '../platform/documents';
@@ -73,7 +74,10 @@ function createAgency({ firestore, now }: AccountContext, registration: Registra
     const agency = buildTrialAgency({ id: randomUUID(), name: agencyName, timezone }, now);
     const owner = buildOwnerMembership(agency, registration);
     transaction.set(agencies.doc(agency.id), agency);
-    transaction.set(getAgencyCollections(firestore, agency.id).memberships.doc(userId), owner);
+    transaction.set(
+      getAgencyCollections(firestore, agency.id).memberships.doc(userId),
+      addWriteTime(owner),
+    );
     if (user === undefined) {
       transaction.set(users.doc(userId), buildUser(owner));
     }

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@dutymark/domain';
 import { delay } from 'es-toolkit';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getRootCollections } from '../platform/collections';
 import { commitTransaction } from '../platform/commitTransaction';
 import type { Dependencies } from '../platform/dependencies';
@@ -28,7 +29,7 @@ export async function revokeCredentials(
       transaction.update(user.ref, { pushToken: null, minAuthTime });
     }
     for (const { ref } of memberships.docs) {
-      transaction.update(ref, { minAuthTime });
+      transaction.update(ref, addWriteTime({ minAuthTime }));
     }
   });
 }

@@ -10,6 +10,7 @@ import {
   type ClockInRefusalReason,
 } from '@dutymark/domain';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { readDocuments, requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -62,7 +63,10 @@ export const clockIn: AgencyHandler<'clockIn'> = ({ shiftId, ...reading }, conte
       clockInAt: now,
       flags: getClockInFlags(shift, now, reading.deviceTime),
     });
-    transaction.set(collections.timesheetLines.doc(shiftId), buildTimesheetLine(activeShift));
+    transaction.set(
+      collections.timesheetLines.doc(shiftId),
+      addWriteTime(buildTimesheetLine(activeShift)),
+    );
     const draft = { type: 'in', shift, geofence, reading } as const;
     return { clockEvent: appendClockEvent(transaction, context, head, draft) };
   });

@@ -12,6 +12,7 @@ import {
 import { union } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { readDocuments, requireDocument } from '../platform/documents';
 import type { AgencyScope } from '../platform/handler';
 import type { QueueMessage } from '../platform/transactions';
@@ -31,7 +32,7 @@ function writeClosedLine(
   const line = { ...buildTimesheetLine(completedShift), staffName, siteName, revision };
   const deductedMin = getBreakDeductionMin(completedShift, line.verifiedMin);
   if (deductedMin === 0) {
-    transaction.set(scope.collections.timesheetLines.doc(line.id), line);
+    transaction.set(scope.collections.timesheetLines.doc(line.id), addWriteTime(line));
     return;
   }
   writeAdjustment(transaction, scope, line, {

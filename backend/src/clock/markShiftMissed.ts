@@ -1,6 +1,7 @@
 import { buildTimesheetLine, type AssignedShift, type TimesheetLine } from '@dutymark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 import { writeShiftChanges } from '../shifts/writeShiftChanges';
 
@@ -15,6 +16,6 @@ export function markShiftMissed(
     flags: ['missed'],
   });
   const line = buildTimesheetLine(missedShift);
-  transaction.set(scope.collections.timesheetLines.doc(line.id), line);
+  transaction.set(scope.collections.timesheetLines.doc(line.id), addWriteTime(line));
   return { shift: missedShift, line };
 }

@@ -29,6 +29,7 @@ it('marks the shift without storing the reason on it', async () => {
     ...shift,
     hasAbsenceReport: true,
     revision: 2,
+    writtenAt: expect.any(Number),
   });
 });
 

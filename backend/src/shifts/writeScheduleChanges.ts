@@ -10,6 +10,7 @@ import {
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { markShiftMissed } from '../clock/markShiftMissed';
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 import type { QueueMessage } from '../platform/transactions';
 import { listActiveMembers } from '../team/memberQueries';
@@ -27,7 +28,7 @@ export async function writeScheduleChanges(
     if (isAssigned(current) && getShiftStatus(current, now) === 'missed') {
       markShiftMissed(transaction, scope, current);
     } else if (previous === null) {
-      transaction.create(collections.shifts.doc(current.id), current);
+      transaction.create(collections.shifts.doc(current.id), addWriteTime(current));
     } else {
       writeShiftChanges(transaction, scope, previous, current);
     }

@@ -1,6 +1,7 @@
 import { reviseShift, type Shift } from '@dutymark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 
 /** Stores and returns the next revision of `shift`, which `transaction` must have read. */
@@ -11,6 +12,6 @@ export function writeShiftChanges<Type extends Shift>(
   changes: Partial<Type>,
 ): Type {
   const revisedShift = reviseShift(shift, changes);
-  transaction.set(collections.shifts.doc(shift.id), revisedShift as Shift);
+  transaction.set(collections.shifts.doc(shift.id), addWriteTime(revisedShift as Shift));
   return revisedShift;
 }

@@ -1,3 +1,4 @@
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
 import { assertNotOwner } from './memberAssertions';
@@ -20,6 +21,6 @@ export const changeMemberRole: AgencyHandler<'changeMemberRole'> = ({ userId, ro
       const unassignShifts = await prepareShiftRelease(transaction, context, member);
       unassignShifts();
     }
-    transaction.update(context.collections.memberships.doc(userId), { role });
+    transaction.update(context.collections.memberships.doc(userId), addWriteTime({ role }));
     return {};
   });

@@ -1,6 +1,7 @@
 import type { Membership } from '@dutymark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 import { prepareShiftRelease } from './prepareShiftRelease';
 import { getInviteReference } from './references';
@@ -18,10 +19,13 @@ export async function prepareMemberRemoval(
   const unassignShifts = await prepareShiftRelease(transaction, scope, member);
   return () => {
     transaction.delete(getInviteReference(scope, member.userId));
-    transaction.update(scope.collections.memberships.doc(member.userId), {
-      status: 'deactivated',
-      inviteExpiresAt: null,
-    });
+    transaction.update(
+      scope.collections.memberships.doc(member.userId),
+      addWriteTime({
+        status: 'deactivated',
+        inviteExpiresAt: null,
+      }),
+    );
     return { unassignedCount: unassignShifts() };
   };
 }

@@ -1,5 +1,6 @@
 import { countUsedSeats } from '@dutymark/domain';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getRootCollections } from '../platform/collections';
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
@@ -21,6 +22,9 @@ export const reactivateMember: AgencyHandler<'reactivateMember'> = ({ userId }, 
       );
     }
     await requireFreeSeats(transaction, context, countUsedSeats([{ role, status: 'active' }]));
-    transaction.update(context.collections.memberships.doc(userId), { status: 'active' });
+    transaction.update(
+      context.collections.memberships.doc(userId),
+      addWriteTime({ status: 'active' }),
+    );
     return {};
   });

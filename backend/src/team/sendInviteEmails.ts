@@ -1,5 +1,6 @@
 import { INVITE_LIFETIME_DAYS, MINUTE_MS, type IssuedInvite } from '@dutymark/domain';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { Email } from '../platform/dependencies';
 import type { AgencyContext } from '../platform/handler';
 import { renderEmail } from '../platform/renderEmail';
@@ -49,7 +50,7 @@ export async function sendInviteEmails(
     issuedInvites
       .filter(({ isEmailSent }) => !isEmailSent)
       .map(({ userId }) =>
-        collections.memberships.doc(userId).update({ hasInviteEmailFailed: true }),
+        collections.memberships.doc(userId).update(addWriteTime({ hasInviteEmailFailed: true })),
       ),
   );
   return issuedInvites;

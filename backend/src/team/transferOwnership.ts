@@ -1,3 +1,4 @@
+import { addWriteTime } from '../platform/addWriteTime';
 import { requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -19,7 +20,7 @@ export const transferOwnership: AgencyHandler<'transferOwnership'> = ({ userId }
     if (member.role !== 'admin') {
       throw createRefusal('member_not_admin', `Member "${userId}" has role "${member.role}".`);
     }
-    transaction.update(memberships.doc(caller.userId), { isOwner: false });
-    transaction.update(memberships.doc(userId), { isOwner: true });
+    transaction.update(memberships.doc(caller.userId), addWriteTime({ isOwner: false }));
+    transaction.update(memberships.doc(userId), addWriteTime({ isOwner: true }));
     return {};
   });

@@ -1,3 +1,4 @@
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyHandler } from '../platform/handler';
 import { runTransaction } from '../platform/transactions';
 import { getAgencyReference } from './references';
@@ -8,7 +9,7 @@ export const updateAgency: AgencyHandler<'updateAgency'> = ({ name }, context) =
       context.collections.memberships.where('agencyName', '!=', name),
     );
     for (const { ref } of outdatedMemberships.docs) {
-      transaction.update(ref, { agencyName: name });
+      transaction.update(ref, addWriteTime({ agencyName: name }));
     }
     transaction.update(getAgencyReference(context), { name });
     return {};

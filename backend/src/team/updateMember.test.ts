@@ -18,6 +18,7 @@ it('changes only the name, phone and payrollId', async () => {
   expect(await fixture.readDocument('memberships', fixture.worker.id)).toEqual({
     ...fixture.worker,
     ...details,
+    writtenAt: expect.any(Number),
   });
 });
 

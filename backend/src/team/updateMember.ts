@@ -1,5 +1,6 @@
 import { PENDING_STATUSES } from '@dutymark/domain';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { writeShiftChanges } from '../shifts/writeShiftChanges';
@@ -17,6 +18,6 @@ export const updateMember: AgencyHandler<'updateMember'> = ({ userId, ...details
         writeShiftChanges(transaction, context, shift, { staffName: details.name });
       }
     }
-    transaction.update(memberships.doc(userId), details);
+    transaction.update(memberships.doc(userId), addWriteTime(details));
     return {};
   });

@@ -2,6 +2,7 @@ import { buildLinkUrl, DAY_MS, INVITE_LIFETIME_DAYS, type Membership } from '@du
 import { omit } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 import { consumeRateLimit } from '../platform/rateLimits';
 import { generateToken, hashText } from '../platform/tokens';
@@ -34,10 +35,13 @@ export async function writeInvites(
     const { agencyId, userId, email, name } = member;
     const token = generateToken();
     const inviteReference = getInviteReference(scope, userId);
-    transaction.set(collections.memberships.doc(userId), {
-      ...omit(member, ['hasInviteEmailFailed']),
-      inviteExpiresAt: expiresAt,
-    });
+    transaction.set(
+      collections.memberships.doc(userId),
+      addWriteTime({
+        ...omit(member, ['hasInviteEmailFailed']),
+        inviteExpiresAt: expiresAt,
+      }),
+    );
     transaction.set(inviteReference, {
       id: inviteReference.id,
       agencyId,

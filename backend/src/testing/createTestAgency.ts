@@ -8,6 +8,7 @@ import {
   buildTestSite,
 } from '@dutymark/domain/testing';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getAgencyCollections } from '../platform/collections';
 import { getDocuments } from '../platform/documents';
 import { createTestBackend } from './createTestBackend';
@@ -32,7 +33,7 @@ export async function createTestAgency(agencyOverrides = {}, backend = createTes
     });
     const { id, email, name } = member;
     await backend.rootCollections.users.doc(id).set({ id, authId: id, email, name, pushToken });
-    return seedDocument('memberships', member);
+    return seedDocument('memberships', addWriteTime(member));
   }
 
   function seedSite(overrides = {}) {
@@ -60,12 +61,12 @@ export async function createTestAgency(agencyOverrides = {}, backend = createTes
     seedShift(overrides = {}) {
       return seedDocument(
         'shifts',
-        buildTestShift({ ...references, id: randomUUID(), ...overrides }),
+        addWriteTime(buildTestShift({ ...references, id: randomUUID(), ...overrides })),
       );
     },
     seedLine({ id = randomUUID(), ...overrides } = {}) {
       const line = buildTestLine({ ...references, id, shiftId: id, ...overrides });
-      return seedDocument('timesheetLines', line);
+      return seedDocument('timesheetLines', addWriteTime(line));
     },
     /** Calls through the wrapper as `member`, with `agencyId` added to `data`. */
     callAs: (member, name, data = {}) => backend.call(name, { agencyId, ...data }, member),

@@ -2,6 +2,7 @@ import { getSummaryDate, type TimesheetLine } from '@dutymark/domain';
 import { partition, uniq } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { getDocuments, readDocuments } from '../platform/documents';
 import type { AgencyContext, AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -25,13 +26,16 @@ async function writeApprovals(
   );
   for (const line of draftLines) {
     const summaryDate = getSummaryDate(line, closedPeriods);
-    transaction.update(context.collections.timesheetLines.doc(line.id), {
-      status: 'approved',
-      approvedBy: context.member.userId,
-      approvedAt: context.now,
-      revision: line.revision + 1,
-      ...(summaryDate !== line.workDate && { carriedToDate: summaryDate }),
-    });
+    transaction.update(
+      context.collections.timesheetLines.doc(line.id),
+      addWriteTime({
+        status: 'approved',
+        approvedBy: context.member.userId,
+        approvedAt: context.now,
+        revision: line.revision + 1,
+        ...(summaryDate !== line.workDate && { carriedToDate: summaryDate }),
+      }),
+    );
   }
 }
 

@@ -4,6 +4,7 @@ import { getShiftStatus, isApprovable, type TimeRequest } from '@dutymark/domain
 
 import { markShiftMissed } from '../clock/markShiftMissed';
 import { requireOwnShift } from '../clock/requireOwnShift';
+import { addWriteTime } from '../platform/addWriteTime';
 import { readDocuments } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -42,7 +43,7 @@ export const createTimeRequest: AgencyHandler<'createTimeRequest'> = (
       markShiftMissed(transaction, context, shift);
     } else if (isApprovable(line)) {
       // An approval that expects the previous revision skips the line.
-      transaction.update(lineReference, { revision: line.revision + 1 });
+      transaction.update(lineReference, addWriteTime({ revision: line.revision + 1 }));
     }
     const { agencyId, staffUserId, staffName, siteId, siteName, workDate } = shift;
     const timeRequest: TimeRequest = {

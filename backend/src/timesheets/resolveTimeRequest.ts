@@ -1,5 +1,6 @@
 import { isApprovable, type ParsedRequest, type TimeRequest } from '@dutymark/domain';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import { requireDocument } from '../platform/documents';
 import type { AgencyHandler } from '../platform/handler';
 import { createRefusal } from '../platform/refusal';
@@ -48,7 +49,10 @@ export const resolveTimeRequest: AgencyHandler<'resolveTimeRequest'> = (decision
       const adjustment = { adjustmentMin, reason: request.reason, source: 'time_request' } as const;
       writeAdminAdjustment(transaction, context, { ...line, isReviewed: true }, adjustment);
     } else if (isApprovable(line)) {
-      transaction.update(lineReference, { isReviewed: true, revision: line.revision + 1 });
+      transaction.update(
+        lineReference,
+        addWriteTime({ isReviewed: true, revision: line.revision + 1 }),
+      );
     }
     const resolvedRequest: TimeRequest = {
       ...request,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { applyAdjustment, type Adjustment, type TimesheetLine } from '@dutymark/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
+import { addWriteTime } from '../platform/addWriteTime';
 import type { AgencyScope } from '../platform/handler';
 
 type AdjustmentDraft = Pick<
@@ -30,6 +31,6 @@ export function writeAdjustment(
     workDate,
     createdAt: now,
   });
-  transaction.set(collections.timesheetLines.doc(line.id), adjustedLine);
+  transaction.set(collections.timesheetLines.doc(line.id), addWriteTime(adjustedLine));
   return adjustedLine;
 }
