@@ -35,6 +35,14 @@ it.each([
   });
 });
 
+it('refuses request 21 of an hour without calling the billing service', async () => {
+  await seedAgency();
+  await fixture.seedRateLimit({ name: 'planRequests', key: fixture.agency.id, useCount: 20 });
+
+  await expect(startSubscription()).toBeRefused('rate_limited', { limit: 20 });
+  expect(billingRequest).not.toHaveBeenCalled();
+});
+
 it('stores a pending request and keeps the current plan', async () => {
   await seedAgency();
   billingRequest.mockResolvedValue('pending');

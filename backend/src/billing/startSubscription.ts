@@ -11,6 +11,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import { requireDocument } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
+import { consumeRateLimit } from '../platform/rateLimits';
 import { createRefusal } from '../platform/refusal';
 import { runTransaction } from '../platform/transactions';
 import { getAgencyReference } from '../team/references';
@@ -41,6 +42,8 @@ function acquirePlanLock(
       return { agency, isAcquired: false };
     }
     await assertTierCapacity(transaction, scope.collections, tier);
+    // Invoice billing emails the operator for each request.
+    await consumeRateLimit(transaction, scope, { name: 'planRequests', key: agency.id });
     const planLock = { tier, expiresAt: scope.now + PLAN_LOCK_DURATION_MS };
     transaction.update(getAgencyReference(scope), { planLock });
     return { agency, isAcquired: true };

@@ -10,11 +10,13 @@ const RATE_LIMITS = {
   inviteEmails: { limit: LIMITS.inviteEmailsPerDay, windowMs: DAY_MS },
   signInLinks: { limit: LIMITS.signInLinksPerHour, windowMs: HOUR_MS },
   registrations: { limit: LIMITS.registrationsPerHour, windowMs: HOUR_MS },
+  repeatedAbsenceWithdrawals: { limit: LIMITS.repeatedAbsenceWithdrawalsPerDay, windowMs: DAY_MS },
+  planRequests: { limit: LIMITS.planRequestsPerHour, windowMs: HOUR_MS },
 };
 
 interface RateLimitUse {
   name: keyof typeof RATE_LIMITS;
-  /** The agency id, email or client address that the limit applies to. */
+  /** The agency id, user id, email or client address that the limit applies to. */
   key: string;
   useCount?: number;
 }

@@ -33,6 +33,34 @@ it('sets withdrawnAt on the report', async () => {
   ]);
 });
 
+describe('after a first withdrawal and 3 repeated ones in a day', () => {
+  function reportAbsence() {
+    return fixture.callAs(fixture.worker, 'reportAbsence', { shiftId: shift.id, reason: 'No bus' });
+  }
+
+  beforeEach(async () => {
+    shift = await fixture.seedShift();
+    for (let withdrawalCount = 0; withdrawalCount < 4; withdrawalCount += 1) {
+      await reportAbsence();
+      await withdrawAbsence();
+    }
+  });
+
+  it('accepts another report and refuses its withdrawal', async () => {
+    await reportAbsence();
+
+    await expect(withdrawAbsence()).toBeRefused('rate_limited', { limit: 3 });
+    expect(fixture.emails).toHaveLength(9);
+  });
+
+  it('accepts the first withdrawal for another shift', async () => {
+    shift = await fixture.seedShift();
+    await reportAbsence();
+
+    await expect(withdrawAbsence()).resolves.toEqual({});
+  });
+});
+
 it('refuses a worker who is not the assignee', async () => {
   await expect(withdrawAbsence(await fixture.seedMember())).toBeRefused('permission_denied');
 });

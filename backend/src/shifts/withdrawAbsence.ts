@@ -1,6 +1,7 @@
 import { describeShift } from '@dutymark/domain';
 
 import type { AgencyHandler } from '../platform/handler';
+import { consumeRateLimit } from '../platform/rateLimits';
 import { runTransaction } from '../platform/transactions';
 import { queueAdminAlerts } from '../messages/queueAdminAlerts';
 import { requireOwnPendingShift } from './requireOwnPendingShift';
@@ -20,6 +21,13 @@ export const withdrawAbsence: AgencyHandler<'withdrawAbsence'> = ({ shiftId }, c
         .where('staffUserId', '==', member.userId)
         .where('type', '==', 'absence'),
     );
+    // Limiting withdrawals bounds the alerts that a worker can cause, and never refuses an absence.
+    if (absenceReports.size > 1) {
+      await consumeRateLimit(transaction, context, {
+        name: 'repeatedAbsenceWithdrawals',
+        key: member.userId,
+      });
+    }
     for (const report of absenceReports.docs) {
       transaction.update(report.ref, { withdrawnAt: report.data().withdrawnAt ?? now });
     }

@@ -1,7 +1,6 @@
 import { DAY_MS, parseLink } from '@dutymark/domain';
 import { TEST_NOW } from '@dutymark/domain/testing';
 
-import { consumeRateLimit } from '../platform/rateLimits';
 import { hashText } from '../platform/tokens';
 import { createTestAgency } from '../testing/createTestAgency';
 
@@ -88,11 +87,7 @@ it.each([
 });
 
 it('refuses invite email 1,001 of a day and creates no membership', async () => {
-  const { firestore } = fixture.dependencies;
-  const use = { name: 'inviteEmails', key: fixture.agency.id, useCount: 1000 };
-  await firestore.runTransaction((transaction) =>
-    consumeRateLimit(transaction, { firestore, now: TEST_NOW }, use),
-  );
+  await fixture.seedRateLimit({ name: 'inviteEmails', key: fixture.agency.id, useCount: 1000 });
 
   await expect(createInvite()).toBeRefused('rate_limited', { limit: 1000 });
   expect(await fixture.readCollection('memberships')).toHaveLength(2);

@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { getRootCollections } from '../platform/collections';
 import { executeCallable } from '../platform/executeCallable';
+import { consumeRateLimit } from '../platform/rateLimits';
 
 /**
  * Returns an in-process backend with a settable clock and recording senders. It uses its own
@@ -46,6 +47,12 @@ export function createTestBackend(projectId = `demo-${randomUUID().slice(0, 18)}
     pushes,
     setNow(instant) {
       now = instant;
+    },
+    seedRateLimit(use) {
+      const { firestore } = dependencies;
+      return firestore.runTransaction((transaction) =>
+        consumeRateLimit(transaction, { firestore, now }, use),
+      );
     },
     /** Calls through the wrapper as `user` (`{ userId, authTime? }`), or signed out. */
     call(name, data = {}, user = null) {

@@ -10,6 +10,8 @@ export const LIMITS = {
   inviteEmailsPerDay: 1000,
   signInLinksPerHour: 5,
   registrationsPerHour: 30,
+  repeatedAbsenceWithdrawalsPerDay: 3,
+  planRequestsPerHour: 20,
   exportDayCount: 366,
   exportLineCount: 50_000,
 } as const;
