@@ -32,6 +32,14 @@ it('gives the same result for an unknown email and sends nothing', async () => {
   expect(fixture.emails).toEqual([]);
 });
 
+it.each([EMAIL, 'unknown@example.com'])('waits a second for %s', async (email) => {
+  const startedAt = performance.now();
+
+  await requestSignInLink(email);
+
+  expect(performance.now() - startedAt).toBeGreaterThan(990);
+});
+
 it('gives the same result when SMTP fails', async () => {
   fixture.dependencies.mailer.send = () => Promise.reject(new Error('SMTP is unavailable.'));
 
@@ -39,9 +47,8 @@ it('gives the same result when SMTP fails', async () => {
 });
 
 it.each([EMAIL, 'unknown@example.com'])('allows 5 requests an hour for %s', async (email) => {
-  for (let requestCount = 0; requestCount < 5; requestCount += 1) {
-    await requestSignInLink(email);
-  }
+  await fixture.seedRateLimit({ name: 'signInLinks', key: email, useCount: 4 });
+  await requestSignInLink(email);
 
   await expect(requestSignInLink(email.toUpperCase())).toBeRefused('rate_limited', { limit: 5 });
 });

@@ -1,4 +1,5 @@
-import { buildLinkUrl, MINUTE_MS, SIGN_IN_LINK_DURATION_MIN } from '@dutymark/domain';
+import { buildLinkUrl, MINUTE_MS, SECOND_MS, SIGN_IN_LINK_DURATION_MIN } from '@dutymark/domain';
+import { delay } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { SIGN_IN_INSTRUCTIONS } from '../links/pageContent';
@@ -6,11 +7,14 @@ import { attemptDelivery } from '../platform/attemptDelivery';
 import { getRootCollections } from '../platform/collections';
 import { commitTransaction } from '../platform/commitTransaction';
 import type { Email } from '../platform/dependencies';
-import type { AccountHandler } from '../platform/handler';
+import type { AccountContext, AccountHandler } from '../platform/handler';
 import { consumeRateLimit } from '../platform/rateLimits';
 import { renderEmail } from '../platform/renderEmail';
 import { generateToken, hashText } from '../platform/tokens';
 import { findAccount } from './authAccounts';
+
+/** Exceeds the usual time to store a token and send its email. */
+const MIN_RESPONSE_TIME_MS = SECOND_MS;
 
 function renderSignInEmail(to: string, url: string, isPasswordReset: boolean): Email {
   return renderEmail({
@@ -23,17 +27,15 @@ function renderSignInEmail(to: string, url: string, isPasswordReset: boolean): E
   });
 }
 
-/** The result and the rate limit are the same whether or not `email` has an account. */
-export const requestSignInLink: AccountHandler<'requestSignInLink'> = async (request, context) => {
-  const { auth, firestore, linkConfig, mailer, now } = context;
-  const { email } = request;
-  const isPasswordReset = request.isPasswordReset ?? false;
-  await commitTransaction(firestore, (transaction) =>
-    consumeRateLimit(transaction, context, { name: 'signInLinks', key: email }),
-  );
+/** Does nothing if `email` has no account. */
+async function sendSignInLink(
+  { auth, firestore, linkConfig, mailer, now }: AccountContext,
+  email: string,
+  isPasswordReset: boolean,
+): Promise<void> {
   const account = await findAccount(auth, { email });
   if (account === undefined) {
-    return {};
+    return;
   }
 
   const token = generateToken();
@@ -48,5 +50,19 @@ export const requestSignInLink: AccountHandler<'requestSignInLink'> = async (req
   });
   const url = buildLinkUrl(linkConfig.baseUrl, 'sign-in', token);
   await attemptDelivery('email', mailer.send(renderSignInEmail(email, url, isPasswordReset)));
+}
+
+/** The result, the rate limit and the response time do not show whether `email` has an account. */
+export const requestSignInLink: AccountHandler<'requestSignInLink'> = async (
+  { email, isPasswordReset },
+  context,
+) => {
+  await commitTransaction(context.firestore, (transaction) =>
+    consumeRateLimit(transaction, context, { name: 'signInLinks', key: email }),
+  );
+  await Promise.all([
+    sendSignInLink(context, email, isPasswordReset ?? false),
+    delay(MIN_RESPONSE_TIME_MS),
+  ]);
   return {};
 };
