@@ -21,18 +21,14 @@ export function CarriedHoursSection({ week }: { week: DateRange }) {
         <ListRow
           key={line.id}
           title={line.siteName}
-          subtitle="Paid with this week’s hours"
           leading={<DateBlock date={line.workDate} />}
-          trailing={
-            <>
-              <Text variant="bodyStrong">{formatAdjustment(getPayableMin(line))}</Text>
-              <Text variant="caption" tone="info" align="right">
-                Carried over
-              </Text>
-            </>
-          }
+          trailing={<Text variant="bodyStrong">{formatAdjustment(getPayableMin(line))}</Text>}
           onPress={() => navigation.navigate('ShiftDetail', { shiftId: line.shiftId })}
-        />
+        >
+          <Text variant="caption" tone="info">
+            Carried over, and paid with this week’s hours
+          </Text>
+        </ListRow>
       ))}
     </RowGroup>
   );
