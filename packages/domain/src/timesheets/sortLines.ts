@@ -3,18 +3,18 @@ import { uniq } from 'es-toolkit';
 import { compareNames } from '../team/compareNames';
 import type { TimesheetLine } from './timesheetLine';
 
-type SortFields = Pick<TimesheetLine, 'workDate' | 'startAt' | 'staffName'>;
+type SortFields = Pick<TimesheetLine, 'workDate' | 'startAt' | 'staffName'> & { id?: string };
 
-function compareTimes(first: SortFields, second: SortFields): number {
-  if (first.workDate === second.workDate) {
-    return first.startAt - second.startAt;
+function compareCodeUnits(first = '', second = ''): number {
+  if (first === second) {
+    return 0;
   }
-  return first.workDate < second.workDate ? -1 : 1;
+  return first < second ? -1 : 1;
 }
 
 /**
- * Returns `lines` ordered by `workDate`, scheduled start and `staffName`. The sort is stable, so
- * the remaining ties of a query's result keep their order by document id.
+ * Returns `lines` ordered by `workDate`, scheduled start, `staffName` and `id`. A query's
+ * projection can omit `id`: its ties are already in that order, and the sort is stable.
  */
 export function sortLines<Line extends SortFields>(lines: Line[]): Line[] {
   // Collation is slow, so it runs on the distinct names instead of on each pair of lines.
@@ -23,7 +23,11 @@ export function sortLines<Line extends SortFields>(lines: Line[]): Line[] {
   return lines
     .map((line) => ({ line, nameRank: ranksByName.get(line.staffName) ?? 0 }))
     .sort(
-      (first, second) => compareTimes(first.line, second.line) || first.nameRank - second.nameRank,
+      (first, second) =>
+        compareCodeUnits(first.line.workDate, second.line.workDate) ||
+        first.line.startAt - second.line.startAt ||
+        first.nameRank - second.nameRank ||
+        compareCodeUnits(first.line.id, second.line.id),
     )
     .map(({ line }) => line);
 }
