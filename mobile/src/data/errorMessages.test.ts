@@ -11,6 +11,7 @@ it.each([
     { details: { reason: 'invalid_input', fieldMessage: 'Enter a name.' } },
     'Enter a name.',
   ],
+  ['a daily rate limit', { details: { reason: 'rate_limited', limit: 3 } }, '3 times a day'],
   ['wrong credentials', { code: 'auth/invalid-credential' }, 'Ask your agency for an invite.'],
   ['a network failure', { code: 'functions/internal' }, 'Check your connection'],
   [

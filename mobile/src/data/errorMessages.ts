@@ -16,6 +16,17 @@ function describeExportLimit(limit: number): string {
   }
 }
 
+function describeRateLimit(limit: number): string {
+  switch (limit) {
+    case LIMITS.inviteEmailsPerDay:
+      return `An agency can send ${formatCount(limit, 'invite')} a day. Try again tomorrow.`;
+    case LIMITS.repeatedAbsenceWithdrawalsPerDay:
+      return `You can change your mind again ${formatCount(limit, 'time')} a day. Call your agency to say you can make it.`;
+    default:
+      return `You’ve reached the limit of ${limit} an hour. Try again later.`;
+  }
+}
+
 const ERROR_MESSAGES: Record<ErrorReason, string | ((details: ErrorDetails) => string)> = {
   offline: 'You’re offline. Connect and try again.',
   unreachable: 'We couldn’t reach Dutymark. Check your connection and try again.',
@@ -32,10 +43,7 @@ const ERROR_MESSAGES: Record<ErrorReason, string | ((details: ErrorDetails) => s
   not_found: 'This is no longer available.',
   agency_read_only:
     'Your agency is read-only because its trial or subscription has ended. The billing owner can choose a plan to unlock it.',
-  rate_limited: ({ limit = 0 }) =>
-    limit === LIMITS.inviteEmailsPerDay
-      ? `An agency can send ${formatCount(limit, 'invite')} a day. Try again tomorrow.`
-      : `You’ve reached the limit of ${limit} an hour. Try again later.`,
+  rate_limited: ({ limit = 0 }) => describeRateLimit(limit),
   write_conflict: 'Someone else was changing this at the same time. Try again.',
 
   email_in_use:
