@@ -56,7 +56,7 @@ test('weeks and adjustments', async ({ agency }) => {
 test('a line carried into the next payroll', async ({ agency }) => {
   await seedExportedWeek(agency);
   await approveLines(agency, [await createBackdatedLine(agency)]);
-  await expect(phone.getText('Carried over')).toBeVisible();
+  await expect(phone.getText(/^Carried over/)).toBeVisible();
   await captureScreen(phone, 'hours-carried-in', { hasSmallVariant: true });
   await phone.pressButton('Previous week');
   await expect(phone.getText(/the payroll that covers Mon 11 Jan/)).toBeVisible();
