@@ -7,6 +7,7 @@ import {
 import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
+  memo,
   use,
   useEffect,
   useEffectEvent,
@@ -46,6 +47,12 @@ function Backdrop(props: BottomSheetBackdropProps) {
     />
   );
 }
+
+// A render that coincides with the end of a dismissal adds the modal's portal again, permanently.
+const FrozenWhenClosed = memo(
+  ({ children }: Pick<SheetModalProps, 'isOpen' | 'children'>) => children,
+  (_previousProps, { isOpen }) => !isOpen,
+);
 
 function SheetPresentation({ isOpen, onClose, isFullHeight = false, children }: SheetModalProps) {
   const { colors } = useTheme();
@@ -100,26 +107,28 @@ function SheetPresentation({ isOpen, onClose, isFullHeight = false, children }: 
   }
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The default merges all content into one element for VoiceOver.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      onChange={dismissIfClosed}
-      onDismiss={handleDismiss}
-      stackBehavior="push"
-      enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      topInset={insets.top + spacing.sm}
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.dialog }}
-      handleIndicatorStyle={{ backgroundColor: colors.inputBorder }}
-    >
-      <IsInSheetContext value>{children}</IsInSheetContext>
-    </BottomSheetModal>
+    <FrozenWhenClosed isOpen={isOpen}>
+      <BottomSheetModal
+        ref={modalRef}
+        // The default merges all content into one element for VoiceOver.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        onChange={dismissIfClosed}
+        onDismiss={handleDismiss}
+        stackBehavior="push"
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.sm}
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        backdropComponent={Backdrop}
+        backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.dialog }}
+        handleIndicatorStyle={{ backgroundColor: colors.inputBorder }}
+      >
+        <IsInSheetContext value>{children}</IsInSheetContext>
+      </BottomSheetModal>
+    </FrozenWhenClosed>
   );
 }
 
