@@ -10,7 +10,12 @@ const INVITED_FIELDS = { status: 'invited', inviteExpiresAt: TEST_NOW + 5 * DAY_
 
 test('staff list', async ({ agency, openPhone }) => {
   await seedPeople(agency, 12);
-  await agency.seedMember({ ...INVITED_FIELDS, name: 'Sam Lee', email: 'sam.lee@example.com' });
+  await agency.seedMember({
+    ...INVITED_FIELDS,
+    name: 'Sam Lee',
+    email: 'sam.lee@example.com',
+    hasInviteEmailFailed: true,
+  });
   await agency.seedMember({
     name: 'Maria de los Ángeles Featherstonehaugh-Cholmondeley',
     email: 'maria.featherstonehaugh-cholmondeley@harbourcare.example.com',
@@ -23,12 +28,18 @@ test('staff list', async ({ agency, openPhone }) => {
   await captureScreen(phone, 'team-list', { hasSmallVariant: true });
 
   await phone.pressButton('Invited · 2');
+  await expect(phone.getText('Not emailed')).toBeVisible();
   await phone.setState({ isOnline: false });
   await captureScreen(phone, 'team-list-stale');
   await phone.setState({ isOnline: true });
 
   await phone.fillField('Search staff', 'Zebedee');
   await captureScreen(phone, 'team-list-no-matches');
+
+  await openMember(phone, 'Sam Lee');
+  await expect(phone.getText('We couldn’t email this invite')).toBeVisible();
+  await captureScreen(phone, 'team-member-not-emailed');
+  await phone.pressButton('Back');
 
   await openMember(phone, 'Maria');
   await expect(phone.getButton('Add a shift')).toBeVisible();

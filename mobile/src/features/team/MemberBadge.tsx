@@ -9,8 +9,11 @@ export function MemberBadge({ member }: { member: Membership }) {
     case 'active':
       return <Badge label="Active" tone="success" />;
     case 'invited':
-      return isExpired ? (
-        <Badge label="Expired" tone="danger" />
+      if (isExpired) {
+        return <Badge label="Expired" tone="danger" />;
+      }
+      return member.hasInviteEmailFailed ? (
+        <Badge label="Not emailed" tone="danger" />
       ) : (
         <Badge label="Invited" tone="warning" />
       );

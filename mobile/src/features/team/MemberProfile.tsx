@@ -1,11 +1,13 @@
-import { formatLocalDate, getLocalDate, type Membership } from '@dutymark/domain';
+import { formatLocalDate, getLocalDate, hasExpiredInvite, type Membership } from '@dutymark/domain';
 import { spacing } from '@dutymark/theme';
+import MailX from 'lucide-react-native/icons/mail-x';
 import { StyleSheet } from 'react-native';
 
 import { ContactButtons } from '../../components/ContactButtons';
 import { formatRole } from '../../components/formatRole';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { Avatar, Badge, Column, Row, RowGroup, Text } from '../../ui';
+import { useNowSelector } from '../../data/serverTime';
+import { Avatar, Badge, Banner, Column, Row, RowGroup, Text } from '../../ui';
 import { MemberBadge } from './MemberBadge';
 import { SendInviteButton } from './SendInviteButton';
 
@@ -28,6 +30,7 @@ export function MemberProfile({ member }: { member: Membership }) {
   const { agency, member: viewer } = useCurrentAgency();
   const { userId, name, email, phone, payrollId, status, acceptedAt, inviteExpiresAt } = member;
   const isContactable = userId !== viewer.userId && (phone !== null || status === 'active');
+  const isInviteExpired = useNowSelector((now) => hasExpiredInvite(member, now));
   const formatDate = (instant: number) =>
     formatLocalDate(getLocalDate(instant, agency.timezone), 'withYear');
 
@@ -52,9 +55,20 @@ export function MemberProfile({ member }: { member: Membership }) {
         <DetailRow label="Payroll ID" value={payrollId} />
         {acceptedAt !== null && <DetailRow label="Joined" value={formatDate(acceptedAt)} />}
         {inviteExpiresAt !== null && (
-          <DetailRow label="Invite valid until" value={formatDate(inviteExpiresAt)} />
+          <DetailRow
+            label={isInviteExpired ? 'Invite expired' : 'Invite valid until'}
+            value={formatDate(inviteExpiresAt)}
+          />
         )}
       </RowGroup>
+      {status === 'invited' && member.hasInviteEmailFailed && (
+        <Banner
+          tone="warning"
+          icon={MailX}
+          title="We couldn’t email this invite"
+          message="If you haven’t shared the link yourself, resend the invite to get a new one."
+        />
+      )}
       <SendInviteButton member={member} />
     </>
   );
