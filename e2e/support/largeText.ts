@@ -30,15 +30,21 @@ export async function enlargeText() {
   };
 }
 
-/** Returns each text that is taller than its parent, which means that the parent's height is fixed. */
+/** Returns each text that is taller than its fixed-height parent, or truncated although it is short. */
 export function listClippedTexts() {
+  // A longer text is a preview or an unusually long name, which can end in an ellipsis.
+  const MAX_UNTRUNCATED_LENGTH = 40;
+  const GLYPH_OVERFLOW_PX = 8;
+  const isTallerThanParent = (text) => text.offsetHeight > text.parentElement.offsetHeight + 1;
+  const isTruncated = (text) =>
+    text.textContent.length <= MAX_UNTRUNCATED_LENGTH &&
+    (text.scrollWidth > text.clientWidth + 1 ||
+      text.scrollHeight > text.clientHeight + GLYPH_OVERFLOW_PX);
   return [
     ...document.querySelectorAll(
       ':is(div[dir="auto"], [role="heading"]):not([aria-hidden="true"] *)',
     ),
   ]
-    .filter(
-      (text) => text.checkVisibility() && text.offsetHeight > text.parentElement.offsetHeight + 1,
-    )
+    .filter((text) => text.checkVisibility() && (isTallerThanParent(text) || isTruncated(text)))
     .map((text) => text.textContent);
 }

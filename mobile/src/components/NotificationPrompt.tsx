@@ -8,7 +8,7 @@ import {
   useRequestNotificationPermission,
 } from '../data/notificationStatus';
 import { PERSISTED_KEY_PREFIX } from '../data/queryCache';
-import { Button, Card, Column, IconTile, Row, Text } from '../ui';
+import { Button, Card, IconHeading, Row } from '../ui';
 
 const DISMISSAL_QUERY_KEY = [PERSISTED_KEY_PREFIX, 'isNotificationPromptDismissed'];
 
@@ -39,17 +39,7 @@ export function NotificationPrompt() {
   }
   return (
     <Card gap="md">
-      <Row gap="md" align="flex-start">
-        <IconTile icon={BellRing} />
-        <Column isFlexible>
-          <Text role="heading" variant="subheading">
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading icon={BellRing} title={title} message={message} />
       <Row gap="sm">
         <Button
           label="Not now"

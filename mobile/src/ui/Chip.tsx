@@ -1,13 +1,15 @@
 import { radii, sizes, spacing } from '@dutymark/theme';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useServices } from '../services/ServicesContext';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
+
+const MAX_UNSCALED_WIDTH = 240;
 
 interface ChipProps {
   label: string;
@@ -20,6 +22,8 @@ interface ChipProps {
 export function Chip({ label, onPress, isSelected = false, hasMenu }: ChipProps) {
   const { colors } = useTheme();
   const { haptics } = useServices();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_UNSCALED_WIDTH * fontScale, width - 2 * spacing.gutter);
   const { content, ...fillStyle } = isSelected
     ? { content: colors.onAccent, backgroundColor: colors.accent, borderColor: colors.accent }
     : { content: colors.text, backgroundColor: colors.surface, borderColor: colors.border };
@@ -34,7 +38,7 @@ export function Chip({ label, onPress, isSelected = false, hasMenu }: ChipProps)
       aria-label={label}
       aria-selected={isSelected}
       onPress={handlePress}
-      style={styles.target}
+      style={[styles.target, { maxWidth }]}
     >
       <Row gap="xs" justify="center" style={[styles.chip, fillStyle]}>
         <Text variant="label" color={content} numberOfLines={1}>
@@ -64,7 +68,6 @@ export function ChipRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   target: {
     minWidth: sizes.touchTarget,
-    maxWidth: 240,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

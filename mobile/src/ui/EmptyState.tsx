@@ -27,7 +27,11 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           {message}
         </Text>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -35,4 +39,5 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xl },
   text: { alignSelf: 'stretch' },
+  action: { minWidth: 180, maxWidth: '100%', marginTop: spacing.xs },
 });

@@ -1,12 +1,15 @@
 import { sizes, spacing, type Tone } from '@dutymark/theme';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
+
+// At a font scale of 1. `trailing` wraps below the text rather than make it narrower.
+const MIN_TEXT_WIDTH = 96;
 
 interface ListRowProps {
   title: string;
@@ -36,23 +39,26 @@ export function ListRow({
   isChecked,
 }: ListRowProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const hasChevron = onPress !== undefined && trailing === undefined && !actions;
   const contentStyle = [styles.content, Boolean(actions) && styles.contentBeforeActions];
   const content = (
     <>
       {leading}
-      <Column isFlexible>
-        <Text variant="bodyStrong" tone={titleTone} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
-            {subtitle}
+      <Row isFlexible canWrap justify="flex-end" style={styles.body}>
+        <Column style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="bodyStrong" tone={titleTone}>
+            {title}
           </Text>
-        )}
-        {children}
-      </Column>
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+          {subtitle !== undefined && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </Column>
+        {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      </Row>
       {hasChevron && <ChevronRight size={18} color={colors.mutedText} />}
     </>
   );
@@ -91,6 +97,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   contentBeforeActions: { paddingRight: spacing.sm },
-  trailing: { maxWidth: '45%', alignItems: 'flex-end' },
+  body: { columnGap: spacing.md, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
   actions: { paddingRight: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -30,7 +30,7 @@ export function NavigationBar({ title, isModal, actions }: NavigationBarProps) {
         role="heading"
         variant="subheading"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}

@@ -32,11 +32,7 @@ export function PickerField({
         onPress={onPress}
         style={boxStyle}
       >
-        <Text
-          tone={valueText === undefined ? 'muted' : undefined}
-          numberOfLines={2}
-          style={styles.value}
-        >
+        <Text tone={valueText === undefined ? 'muted' : undefined} style={styles.value}>
           {valueText ?? placeholder}
         </Text>
         <Icon size={18} color={colors.mutedText} />

@@ -1,4 +1,4 @@
-import { spacing } from '@dutymark/theme';
+import { sizes, spacing } from '@dutymark/theme';
 import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -23,6 +23,8 @@ export function Screen({ header, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const backgroundColor = colors.background;
+  // A footer element that renders nothing has only its padding, and needs no separator.
+  const borderTopColor = footerHeight > sizes.touchTarget ? colors.border : backgroundColor;
 
   return (
     <View
@@ -46,7 +48,7 @@ export function Screen({ header, footer, children }: ScreenProps) {
           style={{ backgroundColor, paddingBottom: insets.bottom }}
         >
           <View
-            style={styles.footer}
+            style={[styles.footer, { borderTopColor }]}
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           >
             {footer}
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
   },
 });

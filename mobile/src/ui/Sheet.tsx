@@ -52,7 +52,7 @@ export function Sheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={modalProps.onClose}
-          gap="md"
+          gap="lg"
           style={{ paddingHorizontal: spacing.gutter, paddingBottom: insets.bottom + spacing.md }}
         >
           <SheetHeading title={title} subtitle={subtitle} onClose={modalProps.onClose} />

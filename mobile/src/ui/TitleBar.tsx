@@ -1,6 +1,6 @@
 import { spacing } from '@dutymark/theme';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from './layout';
 import { Text } from './Text';
@@ -14,20 +14,26 @@ interface TitleBarProps {
 
 /** The large header of a tab's root screen. */
 export function TitleBar({ title, caption, actions }: TitleBarProps) {
+  // Enlarged text needs the full width, so the caption moves above the actions.
+  const isCaptionAbove = useWindowDimensions().fontScale > 1;
+  const captionText = caption !== undefined && (
+    <Text variant="label" tone="muted" numberOfLines={2}>
+      {caption}
+    </Text>
+  );
   return (
-    <Row gap="sm" style={styles.bar}>
-      <Column isFlexible>
-        {caption !== undefined && (
-          <Text variant="label" tone="muted" numberOfLines={1}>
-            {caption}
+    <Column justify="center" style={styles.bar}>
+      {isCaptionAbove && captionText}
+      <Row gap="sm">
+        <Column isFlexible>
+          {!isCaptionAbove && captionText}
+          <Text role="heading" variant="title" numberOfLines={2}>
+            {title}
           </Text>
-        )}
-        <Text role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </Text>
-      </Column>
-      {actions}
-    </Row>
+        </Column>
+        {actions}
+      </Row>
+    </Column>
   );
 }
 

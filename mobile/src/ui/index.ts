@@ -11,6 +11,7 @@ export * from './EmptyState';
 export * from './Field';
 export * from './GroupedList';
 export * from './IconButton';
+export * from './IconHeading';
 export * from './IconTile';
 export * from './layout';
 export * from './ListRow';

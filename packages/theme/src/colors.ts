@@ -64,7 +64,7 @@ export const lightColors: ThemeColors = {
 export const darkColors: ThemeColors = {
   background: '#071316',
   surface: '#0E1C20',
-  track: '#13262B',
+  track: '#192D32',
   border: '#1F3338',
   inputBorder: '#5B757C',
   text: '#E8F2F2',
@@ -74,16 +74,16 @@ export const darkColors: ThemeColors = {
   disabledSurface: '#1F3338',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   tones: {
-    accent: { text: '#04B6B1', tint: '#0B3336', graphic: '#04B6B1' },
+    accent: { text: '#4FD8D2', tint: '#0B3336', graphic: '#04B6B1' },
     success: { text: '#6EE7B7', tint: '#0E382F', graphic: '#10B981' },
     warning: { text: '#FCD34D', tint: '#38331C', graphic: '#F59E0B' },
     danger: { text: '#FCA5A5', tint: '#372326', graphic: '#F87171' },
     info: { text: '#A5B4FC', tint: '#1D2946', graphic: '#818CF8' },
-    neutral: { text: '#B6C6CA', tint: '#13262B', graphic: '#5B757C' },
+    neutral: { text: '#B6C6CA', tint: '#1F3338', graphic: '#5B757C' },
   },
   shadows: {
     card: '0 2px 10px rgba(0, 0, 0, 0.2)',
-    floating: '0 6px 24px rgba(0, 0, 0, 0.5)',
+    floating: '0 0 0 1px #1F3338, 0 2px 24px rgba(0, 0, 0, 0.8)',
     accent: '0 6px 18px rgba(4, 182, 177, 0.3)',
   },
 };

@@ -5,7 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { getErrorMessage } from '../../data/errorMessages';
-import { Banner, Button, Card, Column, IconTile, ProgressBar, Row, Text } from '../../ui';
+import { Banner, Button, Card, IconHeading, ProgressBar } from '../../ui';
 import { useChainVerification, type MemberVerification } from './useChainVerification';
 
 const IDLE_SUMMARY = {
@@ -53,17 +53,7 @@ export function ChainVerificationCard({ members, actionLabel }: ChainVerificatio
 
   return (
     <Card gap="md">
-      <Row gap="md" align="flex-start">
-        <IconTile icon={icon} tone={tone} />
-        <Column isFlexible>
-          <Text role="heading" aria-live="polite" variant="bodyStrong">
-            {title}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {message}
-          </Text>
-        </Column>
-      </Row>
+      <IconHeading icon={icon} tone={tone} title={title} message={message} />
       {isRunning ? (
         <ProgressBar label={title} fraction={completedCount / members.length} />
       ) : (

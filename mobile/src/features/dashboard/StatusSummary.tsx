@@ -1,6 +1,6 @@
 import type { ShiftStatus } from '@dutymark/domain';
 import { radii, sizes, spacing } from '@dutymark/theme';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SHIFT_STATUS_STYLES } from '../../components/ShiftBadges';
 import { useIsCompactWidth } from '../../components/useIsCompactWidth';
@@ -19,6 +19,8 @@ interface StatusSummaryProps {
 export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummaryProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompactWidth();
+  // The small labels fit a narrow phone in one line, but barely scale; enlarged ones wrap instead.
+  const hasSmallLabels = useWindowDimensions().fontScale <= 1.2 && isCompact;
   const entries = STATUSES.map((status) => ({
     status,
     label: SHIFT_STATUS_STYLES[status].label,
@@ -47,7 +49,7 @@ export function StatusSummary({ groups, selectedStatus, onSelect }: StatusSummar
               <View style={[styles.dot, { backgroundColor: toneColors.graphic }]} />
             </Row>
             <Text
-              variant={isCompact ? 'tab' : 'caption'}
+              variant={hasSmallLabels ? 'tab' : 'caption'}
               color={isSelected ? toneColors.text : colors.mutedText}
             >
               {label}
@@ -76,7 +78,8 @@ const styles = StyleSheet.create({
   counts: { marginHorizontal: -spacing.xs },
   count: {
     minWidth: sizes.touchTarget,
-    paddingHorizontal: 3,
+    marginHorizontal: -spacing.xs,
+    paddingHorizontal: 7,
     paddingVertical: spacing.xs,
     borderRadius: radii.small,
   },

@@ -75,7 +75,7 @@ export function NextShiftCard({ shift }: { shift: Shift }) {
           </Text>
         </Row>
         <Row gap="xs">
-          <Text variant="subheading" color={onGradient} numberOfLines={2}>
+          <Text variant="subheading" color={onGradient}>
             {shift.siteName}
           </Text>
           <View>
@@ -84,7 +84,7 @@ export function NextShiftCard({ shift }: { shift: Shift }) {
         </Row>
       </Touchable>
       <Row justify="space-between" canWrap style={styles.address}>
-        <Text color={onGradientMuted} numberOfLines={2} style={styles.addressText}>
+        <Text color={onGradientMuted} style={styles.addressText}>
           {directions?.address}
         </Text>
         {directions && (

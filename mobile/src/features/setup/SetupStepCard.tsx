@@ -31,7 +31,7 @@ function StepHeading({
       <IconTile icon={icon} tone={tone} />
       <Column isFlexible>
         <Text variant="subheading">{title}</Text>
-        <Text variant="caption" tone="muted" numberOfLines={2}>
+        <Text variant="caption" tone="muted">
           {hint}
         </Text>
       </Column>

@@ -9,11 +9,10 @@ interface PersonRowProps extends Pick<
   person: { name: string; email: string };
 }
 
-/** An email has no spaces to wrap at, so it is truncated to one line. */
 export function PersonRow({ person: { name, email }, children, ...rowProps }: PersonRowProps) {
   return (
     <ListRow title={name} leading={<Avatar name={name} />} {...rowProps}>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted">
         {email}
       </Text>
       {children}

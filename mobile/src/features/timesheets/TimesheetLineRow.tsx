@@ -52,11 +52,9 @@ export function TimesheetLineRow({ row, hasDate }: TimesheetLineRowProps) {
       <Column isFlexible>
         <Row gap="md" align="flex-start">
           <Column isFlexible>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {row.staffName}
-            </Text>
+            <Text variant="bodyStrong">{row.staffName}</Text>
             <Row canWrap style={styles.details}>
-              <Text variant="caption" tone="muted" numberOfLines={2}>
+              <Text variant="caption" tone="muted">
                 {hasDate ? `${formatLocalDate(row.workDate)} · ${row.siteName}` : row.siteName}
               </Text>
               {(row.isOpen || row.status === 'approved') && (
