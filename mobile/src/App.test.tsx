@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@dutymark/domain';
 import { TEST_DEVICE } from '@dutymark/domain/testing';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Modal, Platform } from 'react-native';
 
 import { createPhoneStore } from '../../dev/fakes/phone/phoneState';
@@ -10,7 +11,7 @@ import { SignInScreen } from './features/auth/SignInScreen';
 import { AdminTabs } from './navigation/AdminTabs';
 import { StaffTabs } from './navigation/StaffTabs';
 import { registerTestAgency } from './testing/registerTestAgency';
-import { pressButton, renderApp, signIn } from './testing/renderApp';
+import { findNavigation, pressButton, renderApp, signIn } from './testing/renderApp';
 
 const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
 
@@ -29,8 +30,12 @@ async function openTabs(titles) {
   }
 }
 
-async function findNavigation(FirstScreen) {
-  return (await waitFor(() => screen.UNSAFE_getByType(FirstScreen))).props.navigation;
+async function pressOption(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function expectSheetOpen(title) {
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 }
 
 /** Presses each button on its route, and expects it to open the sheet named `title`. */
@@ -39,7 +44,7 @@ async function openSheets(FirstScreen, sheets) {
   for (const [routeName, params, buttonName, title] of sheets) {
     await act(async () => navigation.navigate(routeName, params));
     await pressButton(buttonName);
-    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+    await expectSheetOpen(title);
     fireEvent.press(screen.getAllByRole('button', { name: 'Close sheet' }).at(-1));
   }
 }
@@ -106,6 +111,11 @@ describe('with a completed, a missed and a future shift', () => {
     const callAsWorker = (name, data) =>
       agency.callAs(agency.workerEmail, name, { shiftId, deviceTime: Date.now(), ...data });
     const clockFields = { location: createPhoneStore().getState().location, device: TEST_DEVICE };
+    await callAsWorker('createAttendanceReport', {
+      clientId: randomUUID(),
+      type: 'in',
+      cause: 'offline',
+    });
     await callAsWorker('clockIn', clockFields);
     await callAsWorker('addNote', { clientId: randomUUID(), text: 'Handover done.' });
     await callAsWorker('clockOut', clockFields);
@@ -113,6 +123,11 @@ describe('with a completed, a missed and a future shift', () => {
       idempotencyKey: randomUUID(),
       claimedMin: 120,
       reason: 'Clocked out by mistake.',
+    });
+    await agency.callAs(agency.adminEmail, 'sendMessage', {
+      idempotencyKey: randomUUID(),
+      audience: 'all_staff',
+      body: 'The office is closed on Friday.',
     });
     routeParams = {
       shiftId,
@@ -143,19 +158,54 @@ describe('with a completed, a missed and a future shift', () => {
     await openSheets(AdminTabs, [
       ['AdminTabs', { screen: 'TimesheetsTab' }, 'Export', 'Export'],
       ['AdminTabs', { screen: 'TimesheetsTab' }, /^Change period/, 'Period'],
+      ['AdminTabs', { screen: 'TimesheetsTab' }, 'All staff', 'Staff member'],
       ['RegisterAgency', {}, /^Time zone/, 'Time zone'],
       ['Member', routeParams, 'Edit details', 'Edit details'],
       ['ShiftDetail', routeParams, 'Add adjustment', 'Add adjustment'],
       ['ShiftDetail', routeParams, /Clocked in/, 'Clocked in'],
+      ['ShiftDetail', routeParams, 'Reject', 'Reject this report?'],
       ['ReviewTimeRequest', routeParams, 'Decline', 'Decline request'],
       ['ReviewTimeRequest', routeParams, 'Change hours', 'Change hours'],
     ]);
+  });
+
+  test('the admin sheets that follow another step render', async () => {
+    const shiftId = await agency.createShift(Date.now() + 6 * HOUR_MS);
+    const staffList = range(30).map((index) => `Sam Lee, sam${index}@example.com`);
+    renderApp();
+    await signIn(agency.adminEmail);
+    const navigation = await findNavigation(AdminTabs);
+
+    await openTabs(['Timesheets']);
+    await pressButton(/^Change period/);
+    await pressOption(/^Custom dates/);
+    await expectSheetOpen('Custom dates');
+
+    await act(async () => navigation.navigate('InviteMember'));
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sam Lee');
+    fireEvent.changeText(screen.getByLabelText('Email'), `invitee-${randomUUID()}@example.com`);
+    await pressButton('Send invite');
+    await expectSheetOpen('Invite sent');
+
+    await act(async () => navigation.navigate('ImportStaff'));
+    fireEvent.changeText(await screen.findByLabelText('Staff list'), staffList.join('\n'));
+    await pressButton('Preview');
+    await pressButton('Get more seats');
+    await expectSheetOpen('Upgrade for more seats');
+
+    await act(async () => navigation.navigate('ShiftDetail', { shiftId }));
+    await pressButton('Shift actions');
+    await pressButton('Reassign or offer');
+    await pressOption(/^Offer to all staff/);
+    await expectSheetOpen('Shift offered to all staff');
   });
 
   test('the staff sheets render', async () => {
     renderApp();
     await signIn(agency.workerEmail);
     await openSheets(StaffTabs, [
+      ['StaffTabs', { screen: 'HoursTab' }, /Ask for a correction$/, 'Which shift?'],
+      ['StaffTabs', { screen: 'InboxTab' }, /closed on Friday/, /Priya Nair/],
       ['StaffTabs', { screen: 'AccountTab' }, /Amara Obi/, 'Your name'],
       ['StaffTabs', { screen: 'AccountTab' }, 'Change password', 'Change password'],
       ['StaffTabs', { screen: 'AccountTab' }, 'Join with an invite link', 'Paste your link'],

@@ -49,5 +49,5 @@ export async function registerTestAgency() {
     return shiftIds[0];
   }
 
-  return { adminEmail, workerEmail, workerUserId: userId, siteId, callAs, createShift };
+  return { agencyId, adminEmail, workerEmail, workerUserId: userId, siteId, callAs, createShift };
 }

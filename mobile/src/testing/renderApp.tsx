@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../../../dev/seed/testLogins';
 import { App } from '../App';
@@ -23,6 +23,10 @@ export function renderApp(phoneState = {}, pushOverrides = {}) {
     (services) => <App services={{ ...services, push: { ...services.push, ...pushOverrides } }} />,
     { pushToken: null, ...phoneState },
   );
+}
+
+export async function findNavigation(FirstScreen) {
+  return (await waitFor(() => screen.UNSAFE_getByType(FirstScreen))).props.navigation;
 }
 
 export async function pressButton(name) {
