@@ -6,9 +6,8 @@ import { useAction } from '../data/useAction';
 import { useCallable } from '../data/useCallable';
 import { showToast } from '../store/overlays';
 import { Button, Chip, Row, Sheet } from '../ui';
-import { FormError, FormInput, useSchemaForm } from './form';
-
-const SUGGESTED_REASONS = ['I’m unwell', 'Family emergency', 'No transport'];
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from './form';
+import { insertSuggestedReason, SUGGESTED_REASONS } from './suggestedReasons';
 
 const absenceFormSchema = callables.reportAbsence.request.pick({ reason: true });
 
@@ -19,20 +18,27 @@ export function AbsenceButton({ shift }: { shift: Shift }) {
   const withdrawAbsence = useCallable('withdrawAbsence');
   const [isOpen, setIsOpen] = useState(false);
 
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: absenceFormSchema,
     defaultValues: { reason: '' },
+    shouldResetOnSuccess: true,
     async onSubmit({ reason }) {
       await reportAbsence({ shiftId: shift.id, reason });
       setIsOpen(false);
       showToast('We’ve told your agency');
     },
   });
+  useDiscardGuard(form);
 
   const withdrawAction = useAction(async () => {
     await withdrawAbsence({ shiftId: shift.id });
     showToast('We’ve told your agency you’re coming');
   });
+
+  function insertSuggestion(suggestion: string): void {
+    const reason = insertSuggestedReason(form.getValues('reason'), suggestion);
+    form.setValue('reason', reason, { shouldValidate: true });
+  }
 
   return (
     <>
@@ -54,11 +60,7 @@ export function AbsenceButton({ shift }: { shift: Shift }) {
       >
         <Row gap="xs" canWrap>
           {SUGGESTED_REASONS.map((reason) => (
-            <Chip
-              key={reason}
-              label={reason}
-              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
-            />
+            <Chip key={reason} label={reason} onPress={() => insertSuggestion(reason)} />
           ))}
         </Row>
         <FormInput
@@ -68,8 +70,7 @@ export function AbsenceButton({ shift }: { shift: Shift }) {
           hint="Only admins see this. The shift stays yours until they arrange cover."
           multiline
         />
-        <FormError form={form} />
-        <Button label="Tell my agency" isBusy={isSubmitting} onPress={submitForm} />
+        <SubmitButton form={form} label="Tell my agency" onPress={submitForm} />
       </Sheet>
     </>
   );

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { useCallable } from '../data/useCallable';
 import { useIdempotencyKey } from '../data/useIdempotencyKey';
 import { showToast } from '../store/overlays';
-import { Button, SegmentedPicker, Sheet } from '../ui';
+import { SegmentedPicker, Sheet } from '../ui';
 import { DurationInput } from './DurationInput';
 import { durationSchema } from './durationSchema';
-import { FormError, FormInput, useSchemaForm } from './form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from './form';
 import { PayablePreview } from './PayablePreview';
 
 // A phone's number pad has no minus key.
@@ -52,19 +52,20 @@ export function AdjustmentSheet({ line, payableMin, isOpen, onClose }: Adjustmen
   const saveAdjustment = useCallable(callableName);
   const { getKey, resetKey } = useIdempotencyKey();
 
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: adjustmentFormSchema,
     defaultValues: { sign: 1, durationMin: { hours: '', minutes: '' }, reason: '' },
     fieldsByReason: { negative_total: 'durationMin' },
+    shouldResetOnSuccess: true,
     async onSubmit({ sign, durationMin, reason }) {
       const request = { lineId: line.id, adjustmentMin: sign * durationMin, reason };
       await saveAdjustment({ ...request, idempotencyKey: getKey(request) });
       resetKey();
-      form.reset();
       showToast(successMessage);
       onClose();
     },
   });
+  useDiscardGuard(form);
   const { field: signField } = useController({ control: form.control, name: 'sign' });
   const duration = durationSchema.safeParse(
     useWatch({ control: form.control, name: 'durationMin' }),
@@ -91,8 +92,7 @@ export function AdjustmentSheet({ line, payableMin, isOpen, onClose }: Adjustmen
         resultLabel="Will pay"
         resultMin={duration.success ? payableMin + signField.value * duration.data : null}
       />
-      <FormError form={form} />
-      <Button label={`Save ${noun}`} isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label={`Save ${noun}`} onPress={submitForm} />
     </Sheet>
   );
 }

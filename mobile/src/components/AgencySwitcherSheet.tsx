@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 
 import { useOwnMemberships } from '../data/agencies';
 import { useCurrentAgency } from '../data/currentAgency';
-import { selectAgency } from '../store/session';
+import { requestAgencySwitch } from '../store/session';
 import { Avatar, OptionSheet } from '../ui';
 import { formatRole } from './formatRole';
 
@@ -22,7 +22,7 @@ export function AgencySwitcherSheet({ isOpen, onClose }: { isOpen: boolean; onCl
         leading: <Avatar name={membership.agencyName} />,
       }))}
       value={member.agencyId}
-      onSelect={selectAgency}
+      onSelect={(agencyId) => agencyId !== member.agencyId && void requestAgencySwitch(agencyId)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useCurrentAgency } from '../data/currentAgency';
 import { useOwnShifts } from '../data/ownShifts';
 import { useNow } from '../data/serverTime';
 import { useSites } from '../data/sites';
-import { selectAgency } from '../store/session';
+import { requestAgencySwitch } from '../store/session';
 import { Banner } from '../ui';
 import { isClockActionDue } from './isClockActionDue';
 import { MembershipScope } from './MembershipScope';
@@ -26,7 +26,7 @@ function DueShiftBanner() {
       icon={ArrowLeftRight}
       title={agency.name}
       message={`${stateText} at ${dueShift.siteName}.`}
-      action={{ label: 'Switch', onPress: () => selectAgency(agency.id) }}
+      action={{ label: 'Switch', onPress: () => void requestAgencySwitch(agency.id) }}
     />
   );
 }

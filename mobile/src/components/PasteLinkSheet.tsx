@@ -26,8 +26,7 @@ export function PasteLinkSheet({ isOpen, onClose }: { isOpen: boolean; onClose: 
     defaultValues: { link: '' },
     onSubmit({ link }) {
       onClose();
-      openLink(link);
-      return Promise.resolve();
+      return openLink(link);
     },
   });
   return (

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useCallable } from '../data/useCallable';
 import { showToast } from '../store/overlays';
 import { Button, Sheet, Text } from '../ui';
-import { FormError, FormInput, useSchemaForm } from './form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from './form';
 
 interface RejectReportButtonProps {
   reportId: string;
@@ -14,7 +14,7 @@ interface RejectReportButtonProps {
 export function RejectReportButton({ reportId, authorName }: RejectReportButtonProps) {
   const rejectAttendanceReport = useCallable('rejectAttendanceReport');
   const [isOpen, setIsOpen] = useState(false);
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: callables.rejectAttendanceReport.request,
     defaultValues: { reportId, reason: '' },
     async onSubmit(request) {
@@ -23,6 +23,7 @@ export function RejectReportButton({ reportId, authorName }: RejectReportButtonP
       showToast('Report rejected');
     },
   });
+  useDiscardGuard(form);
 
   return (
     <>
@@ -33,11 +34,10 @@ export function RejectReportButton({ reportId, authorName }: RejectReportButtonP
           shift being reassigned or cancelled.
         </Text>
         <FormInput form={form} name="reason" label="Reason" multiline />
-        <FormError form={form} />
-        <Button
+        <SubmitButton
+          form={form}
           label="Reject report"
           variant="destructive"
-          isBusy={isSubmitting}
           onPress={submitForm}
         />
       </Sheet>

@@ -10,7 +10,7 @@ function handleUrl(url: string): void {
   if (link === null) {
     showToast('That link isn’t complete. Open it again from your email or message.', 'error');
   } else {
-    openLink(link);
+    void openLink(link);
   }
 }
 

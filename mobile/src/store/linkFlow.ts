@@ -1,6 +1,8 @@
 import type { AppLink, LinkRedemption, PasswordPrompt } from '@dutymark/domain';
 import { create } from 'zustand';
 
+import { confirmDiscard } from './unsavedForms';
+
 export interface SignInLink {
   token: string;
   status: 'opened' | 'pending' | 'failed';
@@ -26,7 +28,11 @@ export const useLinkFlowStore = create<LinkFlowState>(() => ({
   isAcceptingInvite: false,
 }));
 
-export function openLink({ type, token }: AppLink): void {
+/** The link's screen replaces every other, so an unsaved form can cancel the opening. */
+export async function openLink({ type, token }: AppLink): Promise<void> {
+  if (!(await confirmDiscard())) {
+    return;
+  }
   if (type === 'invite') {
     useLinkFlowStore.setState({ inviteToken: token, signInLink: null });
   } else if (token !== useLinkFlowStore.getState().signInLink?.token) {

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { confirmDiscard } from './unsavedForms';
+
 export interface Session {
   /** Null when signed out. */
   userId: string | null;
@@ -20,4 +22,13 @@ export const useSessionStore = create<SessionState>(() => ({
 
 export function selectAgency(selectedAgencyId: string): void {
   useSessionStore.setState({ selectedAgencyId });
+}
+
+/** Selecting an agency remounts every screen. Resolves false if the user keeps an unsaved form. */
+export async function requestAgencySwitch(agencyId: string): Promise<boolean> {
+  const isConfirmed = await confirmDiscard();
+  if (isConfirmed) {
+    selectAgency(agencyId);
+  }
+  return isConfirmed;
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../ui';
 
-/** Displays a submission error that belongs to no field. Put it directly above the submit button. */
+/** Displays a submission error that belongs to no field. `SubmitButton` includes it. */
 export function FormError<Input extends FieldValues, Output>({
   form,
 }: {

@@ -9,6 +9,8 @@ import {
 import { TextField, type TextFieldProps } from '../../ui';
 
 export const EMAIL_INPUT_PROPS = {
+  name: 'email',
+  label: 'Email',
   inputMode: 'email',
   autoComplete: 'email',
   autoCapitalize: 'none',

@@ -1,4 +1,5 @@
 export * from './FormError';
 export * from './FormInput';
+export * from './SubmitButton';
 export * from './useDiscardGuard';
 export * from './useSchemaForm';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -14,6 +14,8 @@ interface SchemaFormOptions<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   /** The field that displays each refusal; other errors appear in `FormError`. */
   fieldsByReason?: Partial<Record<ErrorReason, Path<NoInfer<Input>>>>;
+  /** Restores `defaultValues` after a successful submission, for a form that stays mounted. */
+  shouldResetOnSuccess?: boolean;
 }
 
 /** The app's form pattern: validation on blur, and server refusals on the field that caused them. */
@@ -22,6 +24,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
   defaultValues,
   onSubmit,
   fieldsByReason = {},
+  shouldResetOnSuccess = false,
 }: SchemaFormOptions<Input, Output>) {
   const { haptics } = useServices();
   const isSubmittingRef = useRef(false);
@@ -30,6 +33,14 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     defaultValues,
     mode: 'onTouched',
   });
+
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+
+  useEffect(() => {
+    if (shouldResetOnSuccess && isSubmitSuccessful) {
+      form.reset();
+    }
+  }, [form, isSubmitSuccessful, shouldResetOnSuccess]);
 
   function displayError(error: unknown): void {
     const { reason, field } = getErrorDetails(error);
@@ -56,5 +67,5 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     }
   }
 
-  return { form, submitForm, isSubmitting: form.formState.isSubmitting };
+  return { form, submitForm, isSubmitting };
 }

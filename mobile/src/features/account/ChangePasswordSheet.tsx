@@ -2,7 +2,7 @@ import { passwordSchema } from '@dutymark/domain';
 import { z } from 'zod';
 
 import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import {
   CURRENT_PASSWORD_PROPS,
   currentPasswordSchema,
@@ -11,7 +11,7 @@ import {
 import { confirmPassword, savePassword } from '../../data/authentication';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../store/overlays';
-import { Button, Sheet } from '../../ui';
+import { Sheet } from '../../ui';
 
 interface ChangePasswordSheetProps {
   email: string;
@@ -26,17 +26,17 @@ const passwordChangeSchema = z.object({
 
 export function ChangePasswordSheet({ email, isOpen, onClose }: ChangePasswordSheetProps) {
   const { auth } = useServices().firebase;
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
-    async onSubmit({ currentPassword, newPassword }): Promise<void> {
+    async onSubmit({ currentPassword, newPassword }) {
       await confirmPassword(auth, currentPassword);
       await savePassword(auth, newPassword);
       showToast('Password changed');
       onClose();
-      form.reset();
     },
     fieldsByReason: { wrong_password: 'currentPassword' },
+    shouldResetOnSuccess: true,
   });
   return (
     <Sheet
@@ -61,8 +61,7 @@ export function ChangePasswordSheet({ email, isOpen, onClose }: ChangePasswordSh
         onSubmitEditing={submitForm}
         {...NEW_PASSWORD_PROPS}
       />
-      <FormError form={form} />
-      <Button label="Save password" isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label="Save password" onPress={submitForm} />
     </Sheet>
   );
 }

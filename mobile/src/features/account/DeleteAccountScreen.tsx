@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { z } from 'zod';
 
 import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '../../components/passwordFields';
 import { useOwnMemberships } from '../../data/agencies';
 import { useAccountEmail } from '../../data/authentication';
@@ -13,7 +13,7 @@ import { getErrorDetails } from '../../data/errors';
 import { useServices } from '../../services/ServicesContext';
 import { requestConfirmation } from '../../store/overlays';
 import { useSessionStore } from '../../store/session';
-import { Button, NavigationBar, Screen, ScrollContent } from '../../ui';
+import { NavigationBar, Screen, ScrollContent } from '../../ui';
 import { deleteAccount } from './deleteAccount';
 import { NoticeCard, type NoticeItem } from './NoticeCard';
 
@@ -52,7 +52,7 @@ export function DeleteAccountScreen() {
   const accountEmail = useAccountEmail();
   const userId = useSessionStore((state) => state.userId ?? '');
   const isOwner = useOwnMemberships(userId).data?.some((member) => member.isOwner);
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: deletionSchema,
     defaultValues: { password: '' },
     async onSubmit({ password }): Promise<void> {
@@ -82,15 +82,12 @@ export function DeleteAccountScreen() {
     <Screen
       header={<NavigationBar title="Delete account" />}
       footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label="Delete my account"
-            variant="destructive"
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          label="Delete my account"
+          variant="destructive"
+          onPress={submitForm}
+        />
       }
     >
       <ScrollContent>

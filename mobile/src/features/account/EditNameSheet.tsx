@@ -2,9 +2,9 @@ import { nameSchema } from '@dutymark/domain';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { showToast } from '../../store/overlays';
-import { Button, Sheet } from '../../ui';
+import { Sheet } from '../../ui';
 
 interface EditNameSheetProps {
   name: string;
@@ -16,15 +16,17 @@ interface EditNameSheetProps {
 const nameFormSchema = z.object({ name: nameSchema });
 
 export function EditNameSheet({ name, onSave, isOpen, onClose }: EditNameSheetProps) {
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: nameFormSchema,
     defaultValues: { name },
+    shouldResetOnSuccess: true,
     async onSubmit(values) {
       await onSave(values.name);
       showToast('Name saved');
       onClose();
     },
   });
+  useDiscardGuard(form);
   const { reset } = form;
   useEffect(() => reset({ name }), [name, reset]);
 
@@ -40,8 +42,7 @@ export function EditNameSheet({ name, onSave, isOpen, onClose }: EditNameSheetPr
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <FormError form={form} />
-      <Button label="Save name" isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label="Save name" onPress={submitForm} />
     </Sheet>
   );
 }

@@ -1,29 +1,20 @@
 import { callables, formatTimezoneCity, formatUtcOffset } from '@dutymark/domain';
 import Globe from 'lucide-react-native/icons/globe';
 
-import { FormError, FormInput, useDiscardGuard, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useNowSelector } from '../../data/serverTime';
 import { useCallable } from '../../data/useCallable';
 import type { ScreenProps } from '../../routes';
 import { showToast } from '../../store/overlays';
-import {
-  Button,
-  Field,
-  IconTile,
-  ListRow,
-  NavigationBar,
-  RowGroup,
-  Screen,
-  ScrollContent,
-} from '../../ui';
+import { Field, IconTile, ListRow, NavigationBar, RowGroup, Screen, ScrollContent } from '../../ui';
 
 export function AgencySettingsScreen({ navigation }: ScreenProps<'AgencySettings'>) {
   const { name, timezone } = useCurrentAgency().agency;
   const utcOffset = useNowSelector((now) => formatUtcOffset(now, timezone));
   const updateAgency = useCallable('updateAgency');
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: callables.updateAgency.request,
     defaultValues: { name },
     async onSubmit(values) {
@@ -37,12 +28,7 @@ export function AgencySettingsScreen({ navigation }: ScreenProps<'AgencySettings
   return (
     <Screen
       header={<NavigationBar title="Settings" />}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Save settings" isBusy={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Save settings" onPress={submitForm} />}
     >
       <ScrollContent>
         <ReadOnlyBanner />

@@ -2,14 +2,13 @@ import { passwordSchema } from '@dutymark/domain';
 import { z } from 'zod';
 
 import { ForgotPasswordButton } from '../../components/ForgotPasswordButton';
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import {
   CURRENT_PASSWORD_PROPS,
   currentPasswordSchema,
   NEW_PASSWORD_PROPS,
 } from '../../components/passwordFields';
 import { useServices } from '../../services/ServicesContext';
-import { Button } from '../../ui';
 import {
   acceptWithExistingAccount,
   acceptWithNewAccount,
@@ -40,7 +39,7 @@ export function InvitePasswordForm({ invite }: { invite: OpenedInvite }) {
   const { schema, inputProps, submitLabel, acceptInvite } = invite.hasAccount
     ? EXISTING_ACCOUNT_FORM
     : NEW_ACCOUNT_FORM;
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema,
     defaultValues: { password: '' },
     onSubmit: ({ password }) => acceptInvite(firebase, invite, password),
@@ -56,8 +55,7 @@ export function InvitePasswordForm({ invite }: { invite: OpenedInvite }) {
         onSubmitEditing={submitForm}
         {...inputProps}
       />
-      <FormError form={form} />
-      <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label={submitLabel} onPress={submitForm} />
     </>
   );
 }

@@ -5,8 +5,8 @@ import { useController } from 'react-hook-form';
 
 import {
   EMAIL_INPUT_PROPS,
-  FormError,
   FormInput,
+  SubmitButton,
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/form';
@@ -17,7 +17,7 @@ import { CurrentAgencyContext } from '../../data/currentAgency';
 import type { ScreenProps } from '../../routes';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../store/overlays';
-import { Banner, Button, Card, NavigationBar, Screen, ScrollContent } from '../../ui';
+import { Banner, Card, NavigationBar, Screen, ScrollContent } from '../../ui';
 import { registerAgency, registerAndSignIn } from './agencyRegistration';
 import { EmailRow } from './EmailRow';
 import { PrivacyButton } from './PrivacyButton';
@@ -29,7 +29,7 @@ export function RegisterAgencyScreen({ navigation }: ScreenProps<'RegisterAgency
   const isSignedIn = accountEmail !== undefined;
   const deviceTimezone = device.getTimezone();
 
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: callables.registerAgency.request,
     defaultValues: {
       agencyName: '',
@@ -57,12 +57,7 @@ export function RegisterAgencyScreen({ navigation }: ScreenProps<'RegisterAgency
   return (
     <Screen
       header={<NavigationBar title="Register your agency" />}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Start free trial" isBusy={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Start free trial" onPress={submitForm} />}
     >
       <ScrollContent>
         <Banner
@@ -89,13 +84,7 @@ export function RegisterAgencyScreen({ navigation }: ScreenProps<'RegisterAgency
         />
         {!isSignedIn && (
           <>
-            <FormInput
-              form={form}
-              name="email"
-              nextName="password"
-              label="Email"
-              {...EMAIL_INPUT_PROPS}
-            />
+            <FormInput form={form} {...EMAIL_INPUT_PROPS} nextName="password" />
             <FormInput
               form={form}
               name="password"

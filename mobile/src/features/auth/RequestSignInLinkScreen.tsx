@@ -5,11 +5,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { EMAIL_INPUT_PROPS, FormError, FormInput, useSchemaForm } from '../../components/form';
+import { EMAIL_INPUT_PROPS, FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import { useCallable } from '../../data/useCallable';
 import type { ScreenProps } from '../../routes';
 import { showToast } from '../../store/overlays';
-import { Banner, Button, Card, NavigationBar } from '../../ui';
+import { Banner, Card, NavigationBar } from '../../ui';
 import { AuthLayout } from './AuthLayout';
 import { PasteLinkButton } from './PasteLinkButton';
 
@@ -31,7 +31,7 @@ export function RequestSignInLinkScreen({ route }: ScreenProps<'RequestSignInLin
   const { email: initialEmail, isPasswordReset } = route.params;
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
   const requestSignInLink = useCallable('requestSignInLink');
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: linkRequestSchema,
     defaultValues: { email: initialEmail },
     async onSubmit({ email }) {
@@ -68,11 +68,10 @@ export function RequestSignInLinkScreen({ route }: ScreenProps<'RequestSignInLin
             title="Nothing there?"
             message="Check your spam folder. No account yet? Ask your agency for an invite."
           />
-          <FormError form={form} />
-          <Button
+          <SubmitButton
+            form={form}
             label="Send it again"
             variant="secondary"
-            isBusy={isSubmitting}
             onPress={submitForm}
           />
         </Card>
@@ -86,14 +85,11 @@ export function RequestSignInLinkScreen({ route }: ScreenProps<'RequestSignInLin
       <Card gap="md">
         <FormInput
           form={form}
-          name="email"
-          label="Email"
+          {...EMAIL_INPUT_PROPS}
           enterKeyHint="send"
           onSubmitEditing={submitForm}
-          {...EMAIL_INPUT_PROPS}
         />
-        <FormError form={form} />
-        <Button label="Send link" isBusy={isSubmitting} onPress={submitForm} />
+        <SubmitButton form={form} label="Send link" onPress={submitForm} />
       </Card>
     </AuthLayout>
   );

@@ -2,7 +2,7 @@ import { passwordSchema, type PasswordPrompt } from '@dutymark/domain';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { z } from 'zod';
 
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import { NEW_PASSWORD_PROPS } from '../../components/passwordFields';
 import { savePassword, useAccountEmail } from '../../data/authentication';
 import { useServices } from '../../services/ServicesContext';
@@ -23,7 +23,7 @@ const PROMPT_MESSAGES: Record<PasswordPrompt, string> = {
 export function SetPasswordScreen({ prompt }: { prompt: PasswordPrompt }) {
   const { auth } = useServices().firebase;
   const accountEmail = useAccountEmail();
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: newPasswordSchema,
     defaultValues: { password: '' },
     async onSubmit({ password }) {
@@ -44,8 +44,7 @@ export function SetPasswordScreen({ prompt }: { prompt: PasswordPrompt }) {
           onSubmitEditing={submitForm}
           {...NEW_PASSWORD_PROPS}
         />
-        <FormError form={form} />
-        <Button label="Save password" isBusy={isSubmitting} onPress={submitForm} />
+        <SubmitButton form={form} label="Save password" onPress={submitForm} />
       </Card>
       <Button label="Skip, I’ll use email links" variant="link" onPress={closePasswordPrompt} />
     </AuthLayout>

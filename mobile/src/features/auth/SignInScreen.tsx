@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { EMAIL_INPUT_PROPS, FormError, FormInput, useSchemaForm } from '../../components/form';
+import { EMAIL_INPUT_PROPS, FormInput, SubmitButton, useSchemaForm } from '../../components/form';
 import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '../../components/passwordFields';
 import { signInWithPassword } from '../../data/authentication';
 import type { ScreenProps } from '../../routes';
@@ -17,7 +17,7 @@ const credentialsSchema = z.object({ email: emailSchema, password: currentPasswo
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { auth } = useServices().firebase;
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: credentialsSchema,
     defaultValues: { email: '', password: '' },
     onSubmit: (credentials) => signInWithPassword(auth, credentials),
@@ -31,13 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <AuthLayout title="Sign in to Dutymark" message="Clock in on site. Get every hour counted.">
       <Card gap="md" style={styles.card}>
-        <FormInput
-          form={form}
-          name="email"
-          nextName="password"
-          label="Email"
-          {...EMAIL_INPUT_PROPS}
-        />
+        <FormInput form={form} {...EMAIL_INPUT_PROPS} nextName="password" />
         <FormInput
           form={form}
           name="password"
@@ -54,10 +48,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onSubmitEditing={submitForm}
           {...CURRENT_PASSWORD_PROPS}
         />
-        <FormError form={form} />
-        <Button
+        <SubmitButton
+          form={form}
           label={hasTimedOut ? 'Try again' : 'Sign in'}
-          isBusy={isSubmitting}
           onPress={submitForm}
         />
         <Button

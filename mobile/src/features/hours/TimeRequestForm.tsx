@@ -11,7 +11,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { DateBlock } from '../../components/DateBlock';
 import { minutesTextSchema } from '../../components/durationSchema';
-import { FormError, FormInput, useDiscardGuard, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { PayablePreview } from '../../components/PayablePreview';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { FlagBadges } from '../../components/ShiftBadges';
@@ -22,7 +22,7 @@ import type { ShiftHours } from '../../data/shiftHours';
 import { useCallable } from '../../data/useCallable';
 import { useIdempotencyKey } from '../../data/useIdempotencyKey';
 import { showToast } from '../../store/overlays';
-import { Banner, Button, ListRow, NavigationBar, RowGroup, Screen, ScrollContent } from '../../ui';
+import { Banner, ListRow, NavigationBar, RowGroup, Screen, ScrollContent } from '../../ui';
 import { createTimeRequestSchema } from './createTimeRequestSchema';
 import { getDefaultValues, resolveWorkedInterval } from './timeRequestValues';
 import { WorkedTimesFields } from './WorkedTimesFields';
@@ -70,12 +70,7 @@ export function TimeRequestForm({ shift, hours, reports }: TimeRequestFormProps)
   return (
     <Screen
       header={TIME_REQUEST_HEADER}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Send request" isBusy={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Send request" onPress={submitForm} />}
     >
       <ScrollContent>
         <ReadOnlyBanner />

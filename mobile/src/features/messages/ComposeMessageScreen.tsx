@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { FormError, FormInput, useDiscardGuard, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { QueryView } from '../../components/QueryView';
 import { ReadOnlyBanner } from '../../components/ReadOnlyBanner';
 import { combineResults } from '../../data/combineResults';
@@ -13,7 +13,7 @@ import { useCallable } from '../../data/useCallable';
 import { useIdempotencyKey } from '../../data/useIdempotencyKey';
 import type { ScreenProps } from '../../routes';
 import { showToast } from '../../store/overlays';
-import { Button, CardSkeleton, NavigationBar, Screen, ScrollContent } from '../../ui';
+import { CardSkeleton, NavigationBar, Screen, ScrollContent } from '../../ui';
 import { AudienceFields, type AnnouncementFormValues } from './AudienceFields';
 
 const announcementFormSchema = z
@@ -26,7 +26,7 @@ export function ComposeMessageScreen({ navigation, route }: ScreenProps<'Compose
   const sendMessage = useCallable('sendMessage');
   const { getKey } = useIdempotencyKey();
 
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: announcementFormSchema,
     defaultValues: {
       audience: 'member',
@@ -48,10 +48,7 @@ export function ComposeMessageScreen({ navigation, route }: ScreenProps<'Compose
       header={<NavigationBar title="New message" isModal />}
       footer={
         result.data && (
-          <>
-            <FormError form={form} />
-            <Button label="Send message" icon={Send} isBusy={isSubmitting} onPress={submitForm} />
-          </>
+          <SubmitButton form={form} label="Send message" icon={Send} onPress={submitForm} />
         )
       }
     >

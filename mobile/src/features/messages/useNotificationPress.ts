@@ -5,13 +5,17 @@ import { create } from 'zustand';
 
 import { useCurrentAgency } from '../../data/currentAgency';
 import { useServices } from '../../services/ServicesContext';
-import { selectAgency } from '../../store/session';
+import { requestAgencySwitch } from '../../store/session';
 import { INBOX_ROUTES, type Route } from './getMessageRoute';
 import { markMessageRead } from './inboxMessages';
 import { useMessageRouting } from './useMessageRouting';
 
 // Selecting another agency remounts navigation, so the pending press is stored outside it.
 const usePendingPressStore = create<{ payload: PushPayload | null }>(() => ({ payload: null }));
+
+function clearPendingPress(): void {
+  usePendingPressStore.setState({ payload: null });
+}
 
 function createNavigationAction({ name, params }: Route) {
   // An open instance of these screens holds the form state of another shift, so it is not reused.
@@ -33,10 +37,12 @@ export function useNotificationPress(memberships: Membership[]): void {
       ({ agencyId, userId }) => agencyId === payload.agencyId && userId === payload.toUserId,
     );
     if (recipient && recipient.agencyId !== currentAgency.agency.id) {
-      selectAgency(recipient.agencyId);
+      void requestAgencySwitch(recipient.agencyId).then(
+        (hasSwitched) => hasSwitched || clearPendingPress(),
+      );
       return;
     }
-    usePendingPressStore.setState({ payload: null });
+    clearPendingPress();
     if (recipient) {
       const route = getRoute(payload);
       navigation.dispatch(createNavigationAction(route ?? INBOX_ROUTES[recipient.role]));

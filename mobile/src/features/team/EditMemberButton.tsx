@@ -2,10 +2,10 @@ import { callables, type Membership } from '@dutymark/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { useCallable } from '../../data/useCallable';
 import { showToast } from '../../store/overlays';
-import { Button, IconButton, Sheet } from '../../ui';
+import { IconButton, Sheet } from '../../ui';
 import { MEMBER_INPUT_PROPS } from './memberInputProps';
 
 const memberFormSchema = callables.updateMember.request.omit({ userId: true });
@@ -18,7 +18,7 @@ export function EditMemberButton({ member }: { member: Membership }) {
     phone: member.phone ?? '',
     payrollId: member.payrollId ?? '',
   };
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: memberFormSchema,
     defaultValues: storedValues,
     async onSubmit(values) {
@@ -27,6 +27,7 @@ export function EditMemberButton({ member }: { member: Membership }) {
       showToast('Details saved');
     },
   });
+  useDiscardGuard(form);
   const { isDirty, isSubmitSuccessful } = form.formState;
 
   function openSheet(): void {
@@ -49,8 +50,7 @@ export function EditMemberButton({ member }: { member: Membership }) {
         <FormInput form={form} {...MEMBER_INPUT_PROPS.name} nextName="phone" />
         <FormInput form={form} {...MEMBER_INPUT_PROPS.phone} nextName="payrollId" />
         <FormInput form={form} {...MEMBER_INPUT_PROPS.payrollId} onSubmitEditing={submitForm} />
-        <FormError form={form} />
-        <Button label="Save details" isBusy={isSubmitting} onPress={submitForm} />
+        <SubmitButton form={form} label="Save details" onPress={submitForm} />
       </Sheet>
     </>
   );

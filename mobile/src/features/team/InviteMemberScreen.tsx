@@ -1,12 +1,12 @@
 import { callables, ROLES, type IssuedInvite } from '@dutymark/domain';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import {
   EMAIL_INPUT_PROPS,
-  FormError,
   FormInput,
+  SubmitButton,
   useDiscardGuard,
   useSchemaForm,
 } from '../../components/form';
@@ -44,10 +44,11 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
   const linkSheet = useSheetItem<IssuedInvite>();
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false);
 
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: callables.createInvite.request,
     defaultValues: { name: '', email: '', phone: '', payrollId: '', role: 'staff' },
     fieldsByReason: { already_member: 'email' },
+    shouldResetOnSuccess: true,
     async onSubmit(values) {
       try {
         linkSheet.openSheet(await createInvite(values));
@@ -61,32 +62,19 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
   const { field: roleField } = useController({ control: form.control, name: 'role' });
   const role = roleField.value ?? 'staff';
 
-  const { isSubmitSuccessful } = form.formState;
-  useEffect(() => {
-    if (isSubmitSuccessful) {
-      form.reset();
-    }
-  }, [form, isSubmitSuccessful]);
-
   return (
     <Screen
       header={<NavigationBar title="Invite someone" isModal />}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label="Send invite" isBusy={isSubmitting} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Send invite" onPress={submitForm} />}
     >
       <ScrollContent>
         <ReadOnlyBanner />
         <FormInput form={form} {...MEMBER_INPUT_PROPS.name} nextName="email" />
         <FormInput
           form={form}
-          name="email"
-          nextName="phone"
-          label="Email"
           {...EMAIL_INPUT_PROPS}
+          nextName="phone"
+
           autoComplete="off"
         />
         <Field label="Role" hint={ROLE_HINTS[role]}>

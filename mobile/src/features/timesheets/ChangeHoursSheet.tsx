@@ -4,9 +4,9 @@ import { z } from 'zod';
 
 import { DurationInput } from '../../components/DurationInput';
 import { durationSchema } from '../../components/durationSchema';
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
 import { PayablePreview } from '../../components/PayablePreview';
-import { Button, Sheet } from '../../ui';
+import { Sheet } from '../../ui';
 import { replySchema } from './replySchema';
 
 const changeFormSchema = z.object({ totalMin: durationSchema, reply: replySchema });
@@ -25,7 +25,7 @@ export function ChangeHoursSheet({
   onSubmit,
   ...sheetProps
 }: ChangeHoursSheetProps) {
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: changeFormSchema,
     defaultValues: {
       totalMin: { hours: String(Math.floor(claimedMin / 60)), minutes: String(claimedMin % 60) },
@@ -33,6 +33,7 @@ export function ChangeHoursSheet({
     },
     onSubmit,
   });
+  useDiscardGuard(form);
   const total = durationSchema.safeParse(useWatch({ control: form.control, name: 'totalMin' }));
 
   return (
@@ -48,8 +49,7 @@ export function ChangeHoursSheet({
         resultLabel="Will pay"
         resultMin={total.data ?? null}
       />
-      <FormError form={form} />
-      <Button label="Approve these hours" isBusy={isSubmitting} onPress={submitForm} />
+      <SubmitButton form={form} label="Approve these hours" onPress={submitForm} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import type { TimeRequest } from '@dutymark/domain';
 import { z } from 'zod';
 
-import { FormError, FormInput, useSchemaForm } from '../../components/form';
-import { Button, Sheet } from '../../ui';
+import { FormInput, SubmitButton, useDiscardGuard, useSchemaForm } from '../../components/form';
+import { Sheet } from '../../ui';
 import { replySchema } from './replySchema';
 
 const declineFormSchema = z.object({ reply: replySchema });
@@ -19,11 +19,12 @@ export function DeclineRequestSheet({
   onSubmit,
   ...sheetProps
 }: DeclineRequestSheetProps) {
-  const { form, submitForm, isSubmitting } = useSchemaForm({
+  const { form, submitForm } = useSchemaForm({
     schema: declineFormSchema,
     defaultValues: { reply: '' },
     onSubmit,
   });
+  useDiscardGuard(form);
   return (
     <Sheet
       title="Decline request"
@@ -31,11 +32,10 @@ export function DeclineRequestSheet({
       {...sheetProps}
     >
       <FormInput form={form} name="reply" label="Reply" multiline />
-      <FormError form={form} />
-      <Button
+      <SubmitButton
+        form={form}
         label="Decline request"
         variant="destructive"
-        isBusy={isSubmitting}
         onPress={submitForm}
       />
     </Sheet>
