@@ -44,6 +44,12 @@ it('emails a worker with no push token', async () => {
   ]);
 });
 
+it('gives the local time of the message in the email', async () => {
+  await sendTestMessage(fixture.worker);
+
+  expect(fixture.emails[0].text).toContain('on Tue 12 Jan at 08:50');
+});
+
 it('emails a worker with a push token when there is no push sender', async () => {
   fixture.dependencies.pushSender = null;
 

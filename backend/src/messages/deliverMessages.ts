@@ -62,12 +62,12 @@ function sendPushes({ pushSender }: AgencyScope, { pushToken, queuedMessages }: 
   );
 }
 
-function renderEmails({ agency }: AgencyScope, { member, pushToken, queuedMessages }: Recipient) {
+function renderEmails(scope: AgencyScope, { member, pushToken, queuedMessages }: Recipient) {
   const canReceivePush = pushToken !== null;
   const messages = queuedMessages
     .filter((queuedMessage) => shouldEmailMessage(queuedMessage, { ...member, canReceivePush }))
     .map(({ message }) => message);
-  return messages.length === 0 ? [] : [renderMessageEmail(agency, member, messages)];
+  return messages.length === 0 ? [] : [renderMessageEmail(scope, member, messages)];
 }
 
 /**
