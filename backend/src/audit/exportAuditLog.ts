@@ -1,7 +1,6 @@
 import { formatAuditCsv, formatCsvFileName, getDayBounds, type Shift } from '@dutymark/domain';
-import { chunk, compact, uniq } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 
-import { readDocuments } from '../platform/documents';
 import type { AgencyHandler, AgencyScope } from '../platform/handler';
 import { readExportDocuments } from '../platform/readExportDocuments';
 import { createRefusal } from '../platform/refusal';
@@ -10,15 +9,19 @@ const SHIFT_BATCH_SIZE = 1000;
 // Cloud Functions limits a response to 32 MB. 50,000 typical rows take 29 MB.
 const MAX_CSV_BYTE_COUNT = 31_000_000;
 
-async function readShiftsById(
+type ShiftNames = Pick<Shift, 'staffName' | 'siteName'>;
+
+async function readNamesByShiftId(
   { collections, firestore }: AgencyScope,
   shiftIds: string[],
-): Promise<Map<string, Shift>> {
+): Promise<Map<string, ShiftNames | undefined>> {
   const references = shiftIds.map((shiftId) => collections.shifts.doc(shiftId));
   const batches = await Promise.all(
-    chunk(references, SHIFT_BATCH_SIZE).map((batch) => readDocuments<Shift[]>(firestore, batch)),
+    chunk(references, SHIFT_BATCH_SIZE).map((batch) =>
+      firestore.getAll(...batch, { fieldMask: ['staffName', 'siteName'] }),
+    ),
   );
-  return new Map(compact(batches.flat()).map((shift) => [shift.id, shift]));
+  return new Map(batches.flat().map((shift) => [shift.id, shift.data() as ShiftNames | undefined]));
 }
 
 export const exportAuditLog: AgencyHandler<'exportAuditLog'> = async (
@@ -37,10 +40,13 @@ export const exportAuditLog: AgencyHandler<'exportAuditLog'> = async (
   );
 
   // An event stores no name, so the names come from its shift.
-  const shiftsById = await readShiftsById(context, uniq(events.map(({ shiftId }) => shiftId)));
+  const namesByShiftId = await readNamesByShiftId(
+    context,
+    uniq(events.map(({ shiftId }) => shiftId)),
+  );
   const entries = events.map((event) => {
-    const shift = shiftsById.get(event.shiftId);
-    return { event, staffName: shift?.staffName ?? null, siteName: shift?.siteName ?? null };
+    const names = namesByShiftId.get(event.shiftId);
+    return { event, staffName: names?.staffName ?? null, siteName: names?.siteName ?? null };
   });
   const csv = formatAuditCsv(entries, timezone);
   if (Buffer.byteLength(csv) > MAX_CSV_BYTE_COUNT) {

@@ -1,10 +1,7 @@
 import { countDays, LIMITS, type DateRange } from '@dutymark/domain';
-import type { Query } from 'firebase-admin/firestore';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { readPages } from './documents';
 import { createRefusal } from './refusal';
-
-const PAGE_SIZE = 10_000;
 
 function assertWithinLimit(count: number, limitName: 'exportDayCount' | 'exportLineCount'): void {
   const limit = LIMITS[limitName];
@@ -22,9 +19,11 @@ export async function readExportDocuments<Document>(
   const countQuery = query.limit(LIMITS.exportLineCount + 1).count();
   assertWithinLimit((await countQuery.get()).data().count, 'exportLineCount');
 
-  const pages: Document[][] = [];
-  for await (const page of readPages(query, PAGE_SIZE)) {
-    pages.push(page);
+  // Unlike `get`, a stream holds only the snapshots that await decoding. Unlike separate queries for
+  // each page, it reads every document at the same instant.
+  const documents: Document[] = [];
+  for await (const snapshot of query.stream() as AsyncIterable<QueryDocumentSnapshot<Document>>) {
+    documents.push(snapshot.data());
   }
-  return pages.flat();
+  return documents;
 }

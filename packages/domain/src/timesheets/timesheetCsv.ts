@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit';
 
 import { SHIFT_FLAG_LABELS } from '../shifts/shiftFlags';
 import type { Membership } from '../team/membership';
-import { getLocalDateTime } from '../time';
+import { getLocalDateTime, MINUTE_MS } from '../time';
 import { formatCsv, type CsvCell } from './formatCsv';
 import type { GroupTotals, LineTotals } from './lineTotals';
 import type { TimesheetLine } from './timesheetLine';
@@ -49,10 +49,12 @@ function listTotalsCells({ verifiedMin, adjustmentMin, payableMin }: LineTotals)
 }
 
 export function formatTimesheetCsv(lines: TimesheetCsvLine[], timezone: string): string {
-  // Many lines share their scheduled times, and zone conversion is the slowest step of a row.
-  const formatInstant = memoize((instant: number | null) =>
-    instant === null ? null : getLocalDateTime(instant, timezone).replace('T', ' '),
+  // Many lines share their times to the minute, and zone conversion is the slowest step of a row.
+  const formatEpochMinute = memoize((epochMinute: number) =>
+    getLocalDateTime(epochMinute * MINUTE_MS, timezone).replace('T', ' '),
   );
+  const formatInstant = (instant: number | null) =>
+    instant === null ? null : formatEpochMinute(Math.floor(instant / MINUTE_MS));
   return formatCsv(
     TIMESHEET_HEADER,
     lines.map((line) => [
