@@ -1,6 +1,7 @@
 import { parseTestTime } from '@dutymark/domain/testing';
 
 export const AGGREGATION_URL = /:runAggregationQuery/;
+export const QUERY_URL = /:runQuery/;
 export const LISTEN_URL = /Firestore\/Listen/;
 
 /** Converts `HH:mm` on 12 January 2027, or `DDTHH:mm` in that month, to epoch milliseconds. */

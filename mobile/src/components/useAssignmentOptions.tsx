@@ -1,7 +1,7 @@
 import {
   formatDuration,
   formatTimeRange,
-  getAvailabilityRange,
+  getAvailabilityRanges,
   listStaffAvailability,
   type CandidateShift,
   type Membership,
@@ -13,7 +13,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useMemo } from 'react';
 
 import { useCurrentAgency } from '../data/currentAgency';
-import { usePeriodRecords } from '../data/periodRecords';
+import { usePeriodRecords } from '../data/usePeriodRecords';
 import { Avatar, Badge, IconTile, type Option } from '../ui';
 import { OFFERED_VALUE, UNASSIGNED_VALUE } from './assignmentValue';
 
@@ -56,16 +56,37 @@ function describeAvailability(
   };
 }
 
+/** The week is a list of its own, so that the Shifts screen's copy of it is reused. */
+function useSurroundingShifts(candidate: CandidateShift, isEnabled: boolean) {
+  const { agency, collections } = useCurrentAgency();
+  const { week, adjacentRange } = getAvailabilityRanges(candidate, agency.timezone);
+  const hasAdjacentRange = adjacentRange !== null;
+  const { data: weekShifts, error: weekError } = usePeriodRecords(
+    collections.shifts,
+    week,
+    isEnabled,
+  );
+  const { data: adjacentShifts, error: adjacentError } = usePeriodRecords(
+    collections.shifts,
+    adjacentRange ?? week,
+    isEnabled && hasAdjacentRange,
+  );
+  const shifts = useMemo(
+    () => (hasAdjacentRange ? adjacentShifts && weekShifts?.concat(adjacentShifts) : weekShifts),
+    [adjacentShifts, hasAdjacentRange, weekShifts],
+  );
+  return { shifts, error: weekError ?? adjacentError };
+}
+
 /** The staff picker's options for `candidate`. It listens to the week's shifts while `isEnabled`. */
 export function useAssignmentOptions(
   { id, startAt, endAt }: CandidateShift,
   members: Membership[] | undefined,
   isEnabled = true,
 ): AssignmentOption[] {
-  const { collections, timeFormat } = useCurrentAgency();
+  const { timeFormat } = useCurrentAgency();
   const { timezone } = timeFormat;
-  const range = getAvailabilityRange({ startAt, endAt }, timezone);
-  const { data: shifts, error } = usePeriodRecords(collections.shifts, range, isEnabled);
+  const { shifts, error } = useSurroundingShifts({ startAt, endAt }, isEnabled);
 
   return useMemo(() => {
     const candidate = { id, startAt, endAt };

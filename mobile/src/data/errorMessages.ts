@@ -31,6 +31,7 @@ const ERROR_MESSAGES: Record<ErrorReason, string | ((details: ErrorDetails) => s
   offline: 'You’re offline. Connect and try again.',
   unreachable: 'We couldn’t reach Dutymark. Check your connection and try again.',
   timeout: 'This is taking too long. Check your connection and try again.',
+  list_too_large: `This is over the ${formatCount(LIMITS.exportLineCount, 'record')} that Dutymark can show at once. Choose a shorter period.`,
   invalid_credentials:
     'Email or password is incorrect. No account yet? Ask your agency for an invite.',
   wrong_password: 'That password is incorrect.',

@@ -4,6 +4,7 @@ type ClientReason =
   | 'offline'
   | 'unreachable'
   | 'timeout'
+  | 'list_too_large'
   | 'invalid_credentials'
   | 'wrong_password'
   | 'too_many_attempts'
@@ -42,6 +43,8 @@ const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
   'functions/unavailable': 'unreachable',
   'permission-denied': 'permission_denied',
   unavailable: 'unreachable',
+  // Firestore Lite reports a network failure as `unknown`.
+  unknown: 'unreachable',
 };
 
 /** Classifies any thrown value: a refusal, an `AppError` or a Firebase SDK error. */

@@ -1,11 +1,16 @@
+import { and } from 'firebase/firestore/lite';
+
 import { useCurrentAgency } from './currentAgency';
-import { useLiveQuery } from './useLiveQuery';
-import { useSortedByName } from './useSortedByName';
+import { useLiveList } from './liveList/useLiveList';
+import { sortResultByName } from './sortResultByName';
 
 /** Every membership of the agency by name, in any status. Only admins can read it. */
 export function useMembers() {
-  const { agency, collections } = useCurrentAgency();
-  return useSortedByName(
-    useLiveQuery({ key: ['members', agency.id], source: collections.memberships }),
+  const { collections } = useCurrentAgency();
+  return sortResultByName(
+    useLiveList({
+      collection: collections.memberships,
+      filter: { key: ['all'], constraint: and(), matchesDocument: () => true },
+    }),
   );
 }

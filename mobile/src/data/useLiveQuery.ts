@@ -33,6 +33,8 @@ interface LiveQueryOptions<Source> {
   source: Source | null;
   /** Stores the result on the phone. The set of persisted keys must be bounded. */
   isPersisted?: boolean;
+  /** Keeps listening, but a snapshot does not re-render the component. */
+  isHidden?: boolean;
 }
 
 type LiveSource = Query<unknown> | DocumentReference<unknown>;
@@ -92,13 +94,18 @@ export function useLiveQuery({
   key,
   source,
   isPersisted,
+  isHidden,
 }: LiveQueryOptions<LiveSource>): LiveResult<unknown> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const stableSource = useStableSource(source);
   const queryKey = isPersisted ? [PERSISTED_KEY_PREFIX, ...key] : key;
   const queryHash = hashKey(queryKey);
-  const { data, dataUpdatedAt } = useQuery({ queryKey, queryFn: skipToken });
+  const { data, dataUpdatedAt } = useQuery({
+    queryKey,
+    queryFn: skipToken,
+    notifyOnChangeProps: isHidden ? [] : undefined,
+  });
   const [listenerError, setListenerError] = useState<Error | null>(null);
   const [attemptCount, refetch] = useReducer((count: number) => count + 1, 0);
   const getQueryKey = useEffectEvent(() => queryKey);

@@ -8,7 +8,7 @@ import {
 } from '@dutymark/domain';
 import { spacing } from '@dutymark/theme';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssigneeAvatar } from '../../components/AssigneeAvatar';
@@ -51,7 +51,11 @@ function renderWorkedTime({ clockInAt, clockOutAt }: Shift): ReactNode {
   );
 }
 
-export function DashboardRow({ shift, now, onAssign }: DashboardRowProps) {
+export const DashboardRow = memo(function DashboardRow({
+  shift,
+  now,
+  onAssign,
+}: DashboardRowProps) {
   const navigation = useNavigation();
   const { timeFormat } = useCurrentAgency();
   const isCompact = useIsCompactWidth();
@@ -107,6 +111,6 @@ export function DashboardRow({ shift, now, onAssign }: DashboardRowProps) {
       <FlagBadges flags={shift.flags.filter((flag) => flag !== groupKey)} />
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ details: { columnGap: spacing.sm } });

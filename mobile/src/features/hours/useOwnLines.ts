@@ -3,8 +3,9 @@ import { sortBy } from 'es-toolkit';
 
 import { combineResults } from '../../data/combineResults';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { usePendingTimeRequests, usePeriodRecords } from '../../data/periodRecords';
 import type { LiveResult } from '../../data/useLiveQuery';
+import { usePendingTimeRequests } from '../../data/usePendingTimeRequests';
+import { useOwnRecords } from './useOwnRecords';
 
 export interface OwnLine extends TimesheetLine {
   /** Oldest first. */
@@ -16,8 +17,8 @@ export interface OwnLine extends TimesheetLine {
 export function useOwnLines(week: DateRange): LiveResult<OwnLine[]> {
   const { collections } = useCurrentAgency();
   const { data, ...result } = combineResults({
-    lines: usePeriodRecords(collections.timesheetLines, week),
-    adjustments: usePeriodRecords(collections.adjustments, week),
+    lines: useOwnRecords(collections.timesheetLines, week),
+    adjustments: useOwnRecords(collections.adjustments, week),
     requests: usePendingTimeRequests(),
   });
   const lines = data?.lines.map((line) => ({

@@ -14,7 +14,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AssignShiftSheet } from '../../components/AssignShiftSheet';
@@ -27,7 +27,7 @@ import { TimezoneNote } from '../../components/TimezoneNote';
 import { useSheetItem } from '../../components/useSheetItem';
 import { useCurrentAgency, useToday } from '../../data/currentAgency';
 import { useMembers } from '../../data/members';
-import { usePeriodRecords } from '../../data/periodRecords';
+import { usePeriodRecords } from '../../data/usePeriodRecords';
 import type { AdminTabParams, ScreenProps } from '../../routes';
 import { Chip, ChipRow, GroupedList, IconButton, Row, Screen, Text, TitleBar } from '../../ui';
 import { ScheduleEmptyState } from './ScheduleEmptyState';
@@ -62,8 +62,12 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
   const actionsSheet = useSheetItem<Shift>();
   const assignSheet = useSheetItem<Shift>();
 
-  const weekShifts = filterRecords(result.data ?? [], filter);
-  const dayShifts = weekShifts.filter(({ workDate }) => workDate === date);
+  const weekShifts = useMemo(() => filterRecords(result.data ?? [], filter), [filter, result.data]);
+  const dayShifts = useMemo(
+    () => weekShifts.filter(({ workDate }) => workDate === date),
+    [date, weekShifts],
+  );
+  const sections = useMemo(() => buildScheduleSections(dayShifts), [dayShifts]);
   const getLatestRevision = (shift: Shift) =>
     result.data?.find(({ id }) => id === shift.id) ?? shift;
   // Without a `date` parameter, the selection follows the current date past midnight.
@@ -120,7 +124,7 @@ export function ScheduleScreen({ navigation, route }: ScheduleScreenProps) {
     >
       <GroupedList
         header={listHeader}
-        sections={buildScheduleSections(dayShifts)}
+        sections={sections}
         onRefresh={result.refetch}
         renderItem={(shift) => (
           <ScheduleRow

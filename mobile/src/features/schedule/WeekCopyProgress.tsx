@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { CountProgress } from '../../components/CountProgress';
 import { useCurrentAgency } from '../../data/currentAgency';
-import { usePeriodRecords } from '../../data/periodRecords';
+import { usePeriodRecords } from '../../data/usePeriodRecords';
 
 interface WeekCopyProgressProps {
   targetWeekStart: LocalDate;

@@ -3,11 +3,11 @@ import { limit, orderBy, query, where } from 'firebase/firestore';
 import History from 'lucide-react-native/icons/history';
 
 import { useCurrentAgency } from '../../data/currentAgency';
-import { usePendingTimeRequests } from '../../data/periodRecords';
+import { usePendingTimeRequests } from '../../data/usePendingTimeRequests';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { Banner } from '../../ui';
 
-const MAX_DRAFT_COUNT = 100;
+const MAX_DRAFT_COUNT = 25;
 
 function formatBacklog(draftCount: number, requestCount: number): string {
   const drafts =

@@ -1,5 +1,5 @@
 import { buildTestMembership, buildTestShift, parseTestTime, TEST_TIMEZONE } from '../testing';
-import { getAvailabilityRange, listStaffAvailability } from './staffAvailability';
+import { getAvailabilityRanges, listStaffAvailability } from './staffAvailability';
 
 const members = ['worker-1', 'worker-2'].map((userId) => buildTestMembership({ userId }));
 
@@ -38,14 +38,18 @@ it.each([{ role: 'admin' }, { status: 'deactivated' }])('omits a member with %o'
 });
 
 it.each([
-  [monday, { fromDate: '2027-01-09', toDate: '2027-01-17' }],
+  [monday, { fromDate: '2027-01-09', toDate: '2027-01-10' }],
+  [buildInterval('2027-01-13T00:00', '2027-01-15T00:00'), null],
   [
     buildInterval('2027-01-17T22:00', '2027-01-18T06:00'),
-    { fromDate: '2027-01-11', toDate: '2027-01-18' },
+    { fromDate: '2027-01-18', toDate: '2027-01-18' },
   ],
 ])(
-  'extends the week to every date on which an overlapping shift can start',
-  (interval, expected) => {
-    expect(getAvailabilityRange(interval, TEST_TIMEZONE)).toEqual(expected);
+  'adds the dates outside the week on which an overlapping shift can start',
+  (interval, adjacentRange) => {
+    expect(getAvailabilityRanges(interval, TEST_TIMEZONE)).toEqual({
+      week: { fromDate: '2027-01-11', toDate: '2027-01-17' },
+      adjacentRange,
+    });
   },
 );

@@ -1,7 +1,7 @@
 import { groupBy, partition } from 'es-toolkit';
 
 import { isSchedulable, type Membership } from '../team/membership';
-import { getLocalDate, getWeekRange, type DateRange, type Interval } from '../time';
+import { addDays, getLocalDate, getWeekRange, type DateRange, type Interval } from '../time';
 import { isAssigned, MAX_SHIFT_DURATION_MS, type Shift } from './shift';
 import { findOverlappingShift } from './shiftOverlap';
 import { sumScheduledMin } from './shiftTotals';
@@ -16,15 +16,24 @@ export interface StaffAvailability {
   overlappingShift: Shift | undefined;
 }
 
-/** Returns the range of `workDate` that `listStaffAvailability` needs for `candidate`. */
-export function getAvailabilityRange(candidate: Interval, timezone: string): DateRange {
-  const { fromDate, toDate } = getWeekRange(getLocalDate(candidate.startAt, timezone));
-  const firstOverlapDate = getLocalDate(candidate.startAt - MAX_SHIFT_DURATION_MS, timezone);
-  const lastOverlapDate = getLocalDate(candidate.endAt, timezone);
-  return {
-    fromDate: firstOverlapDate < fromDate ? firstOverlapDate : fromDate,
-    toDate: lastOverlapDate > toDate ? lastOverlapDate : toDate,
-  };
+/**
+ * Returns the ranges of `workDate` that `listStaffAvailability` needs for `candidate`: its week, and
+ * any dates next to that week on which an overlapping shift can start.
+ */
+export function getAvailabilityRanges(
+  candidate: Interval,
+  timezone: string,
+): { week: DateRange; adjacentRange: DateRange | null } {
+  const week = getWeekRange(getLocalDate(candidate.startAt, timezone));
+  const fromDate = getLocalDate(candidate.startAt - MAX_SHIFT_DURATION_MS, timezone);
+  const toDate = getLocalDate(candidate.endAt, timezone);
+  if (fromDate < week.fromDate) {
+    return { week, adjacentRange: { fromDate, toDate: addDays(week.fromDate, -1) } };
+  }
+  if (toDate > week.toDate) {
+    return { week, adjacentRange: { fromDate: addDays(week.toDate, 1), toDate } };
+  }
+  return { week, adjacentRange: null };
 }
 
 /** Returns the schedulable `members` in their given order, with the available ones first. */

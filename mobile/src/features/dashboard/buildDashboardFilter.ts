@@ -7,32 +7,23 @@ import {
   type LocalDate,
   type Shift,
 } from '@dutymark/domain';
-import { and, getAggregateFromServer, or, query, sum, where, type Query } from 'firebase/firestore';
+import { and, or, where } from 'firebase/firestore/lite';
+
+import type { ListFilter } from '../../data/liveList/listQueries';
 
 /** Matches every shift that overlaps `date`, and every shift that is clocked in. */
-export function buildDashboardQuery(
-  shifts: Query<Shift>,
-  date: LocalDate,
-  timezone: string,
-): Query<Shift> {
+export function buildDashboardFilter(date: LocalDate, timezone: string): ListFilter<Shift> {
   const dayStartAt = getDayBounds(date, timezone).startAt;
   const earliestWorkDate = getLocalDate(dayStartAt - MAX_SHIFT_DURATION_MS, timezone);
   const workDates = listDates({ fromDate: earliestWorkDate, toDate: date });
-  return query(
-    shifts,
-    or(
+  return {
+    key: ['dashboard', date, timezone],
+    constraint: or(
       // Unlike a range on `startAt`, equality on `workDate` scans only matching index entries.
       and(where('workDate', 'in', workDates), where('endAt', '>', dayStartAt)),
       where('status', '==', 'clocked_in'),
     ),
-  );
-}
-
-/**
- * Costs one read per 1,000 shifts and always reaches the server, unlike `getDocsFromServer`,
- * which an identical active listener answers.
- */
-export async function fetchRevisionSum(dashboardQuery: Query<Shift>): Promise<number> {
-  const snapshot = await getAggregateFromServer(dashboardQuery, { revisionSum: sum('revision') });
-  return snapshot.data().revisionSum;
+    matchesDocument: ({ workDate, endAt, status }) =>
+      (workDates.includes(workDate) && endAt > dayStartAt) || status === 'clocked_in',
+  };
 }
