@@ -1,5 +1,5 @@
 import { buildTestShift, parseTestTime } from '@dutymark/domain/testing';
-import { noop, range, sumBy } from 'es-toolkit';
+import { after, noop, range, sumBy } from 'es-toolkit';
 import { Query } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
@@ -62,6 +62,12 @@ it('sends each admin one email with all shift alerts of the run', async () => {
   expect(fixture.emails[0].text).toContain('Tom Reyes is late');
 });
 
+it('gives the local time of an alert in its email', async () => {
+  await fixture.runJobsAt('2027-01-12T09:05');
+
+  expect(fixture.emails[0].text).toContain('on Tue 12 Jan at 09:05');
+});
+
 it('processes a due agency that has no due shift', async () => {
   await endTrialAt('2027-01-12T06:00', { requestedTier: 'small' });
 
@@ -89,4 +95,22 @@ it('processes the other agencies when one fails', async () => {
   await fixture.runJobsAt('2027-01-12T08:00');
 
   expect(await fixture.listTopics(fixture.worker)).toEqual(['shift_reminder']);
+});
+
+it('processes the shifts of 21 agencies before any email is accepted', async () => {
+  const otherFixtures = await Promise.all(
+    range(20).map(() => createTestAgency({}, fixture.backend)),
+  );
+  await Promise.all(otherFixtures.map(({ seedShift }) => seedShift()));
+  let countSend;
+  const allSendsStarted = new Promise((resolve) => (countSend = after(21, resolve)));
+  jest.spyOn(fixture.dependencies.mailer, 'send').mockImplementation(() => {
+    countSend();
+    return allSendsStarted;
+  });
+
+  await fixture.runJobsAt('2027-01-12T09:05');
+
+  expect(fixture.dependencies.mailer.send).toHaveBeenCalledTimes(21);
+  expect((await fixture.rootCollections.pendingEmails.get()).size).toBe(0);
 });

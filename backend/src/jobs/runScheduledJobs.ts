@@ -1,5 +1,5 @@
 import type { Shift } from '@dutymark/domain';
-import { forEachAsync, groupBy, union } from 'es-toolkit';
+import { groupBy, limitAsync, union } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 
 import { processDueAgency } from '../billing/processDueAgency';
@@ -23,13 +23,13 @@ async function listDueDocuments<Document>(query: Query<Document>, now: number) {
   return documents;
 }
 
-/** Delivers once at the end, so each admin gets at most one email from a run. */
+/** Returns all messages together, so each admin gets at most one email from a run. */
 async function runAgencyJobs(
   dependencies: Dependencies,
   now: number,
   agencyId: string,
   dueShifts: Shift[],
-): Promise<void> {
+) {
   const { firestore } = dependencies;
   const { agencies } = getRootCollections(firestore);
   const agency = await requireDocument(firestore, agencies.doc(agencyId));
@@ -41,7 +41,7 @@ async function runAgencyJobs(
   const planMessages = isPlanDue
     ? await attemptStep(`the plan of agency "${agencyId}"`, processDueAgency(scope))
     : undefined;
-  await deliverMessages(scope, [...(planMessages ?? []), ...shiftMessages]);
+  return { scope, messages: [...(planMessages ?? []), ...shiftMessages] };
 }
 
 /** Processes every shift and agency whose `nextActionAt` is due. */
@@ -55,14 +55,18 @@ async function processDueActions(dependencies: Dependencies, now: number): Promi
   const shiftsByAgencyId = groupBy(dueShifts, ({ agencyId }) => agencyId);
   const dueAgencyIds = dueAgencies.map(({ id }) => id);
 
-  await forEachAsync(
-    union(Object.keys(shiftsByAgencyId), dueAgencyIds),
-    (agencyId) =>
-      attemptStep(
-        `agency "${agencyId}"`,
-        runAgencyJobs(dependencies, now, agencyId, shiftsByAgencyId[agencyId] ?? []),
-      ),
-    { concurrency: AGENCY_CONCURRENCY },
+  // Delivery is outside the concurrency limit, so a slow SMTP server delays no agency's shifts.
+  const runLimitedJobs = limitAsync(runAgencyJobs, AGENCY_CONCURRENCY);
+  async function processAgency(agencyId: string): Promise<void> {
+    const shifts = shiftsByAgencyId[agencyId] ?? [];
+    const { scope, messages } = await runLimitedJobs(dependencies, now, agencyId, shifts);
+    await deliverMessages(scope, messages);
+  }
+
+  await Promise.all(
+    union(Object.keys(shiftsByAgencyId), dueAgencyIds).map((agencyId) =>
+      attemptStep(`agency "${agencyId}"`, processAgency(agencyId)),
+    ),
   );
 }
 

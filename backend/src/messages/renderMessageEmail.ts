@@ -31,7 +31,7 @@ export function renderMessageEmail(
     heading,
     paragraphs: messages.map(({ title, body }) => (onlyMessage ? body : `${title}\n${body}`)),
     footer: hasAlerts
-      ? `You get these alerts as an admin of ${agency.name}. To stop the emails, open Account in Dutymark and turn off Alert emails.`
+      ? `Sent on ${date} at ${time}. You get these alerts as an admin of ${agency.name}. To stop the emails, open Account in Dutymark and turn off Alert emails.`
       : `${agency.name} sent this through Dutymark on ${date} at ${time}. It’s also in your inbox in the app.`,
   });
 }
