@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@dutymark/domain';
 import { TEST_NOW } from '@dutymark/domain/testing';
-import { noop, range } from 'es-toolkit';
+import { delay, noop, range } from 'es-toolkit';
 import { logger } from 'firebase-functions/logger';
 
 import { createEmailFixture } from '../messages/testing/createEmailFixture';
@@ -33,7 +33,7 @@ it('sends each stored email once when runs overlap', async () => {
   expect(logError).not.toHaveBeenCalled();
 });
 
-it('leaves the emails that it cannot start within 50 s to the next run', async () => {
+it('leaves the emails that it cannot start within 35 s to the next run', async () => {
   await storeEmails(20);
 
   await runJobs({ mailer: fixture.createSlowMailer(10 * SECOND_MS) });
@@ -42,6 +42,24 @@ it('leaves the emails that it cannot start within 50 s to the next run', async (
   jest.restoreAllMocks();
   await runJobs({ elapsedMs: MINUTE_MS });
   expect(fixture.emails).toHaveLength(20);
+});
+
+it('discards an email whose recipient has been deactivated', async () => {
+  await storeEmails(1);
+  await fixture.callAs(fixture.owner, 'deactivateMember', { userId: fixture.worker.userId });
+
+  await runJobs();
+
+  expect(fixture.emails).toEqual([]);
+  expect(await fixture.readPendingEmails()).toEqual([]);
+});
+
+it('does not retry an email that a slow server accepts after more than 5 s', async () => {
+  await storeEmails(1);
+
+  await runJobs({ mailer: { send: () => delay(5.1 * SECOND_MS) } });
+
+  expect(await fixture.readPendingEmails()).toEqual([]);
 });
 
 it('retries a failed email after 5 minutes', async () => {

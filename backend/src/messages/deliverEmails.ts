@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@dutymark/domain';
 import { chunk } from 'es-toolkit';
 
-import { getRootCollections } from '../platform/collections';
-import type { Email } from '../platform/dependencies';
+import { getRootCollections, type PendingEmail } from '../platform/collections';
 import type { AgencyScope } from '../platform/handler';
 import { sendEmails } from '../platform/sendEmails';
 
@@ -12,13 +11,15 @@ const IMMEDIATE_SEND_TIMEOUT_MS = 4 * SECOND_MS;
 /** Keeps a commit of the longest messages below Firestore's 10 MiB limit. */
 const WRITE_BATCH_SIZE = 250;
 
-function storePendingEmails({ agency, firestore, now }: AgencyScope, emails: Email[]) {
+type MemberEmail = Pick<PendingEmail, 'toUserId' | 'email'>;
+
+function storePendingEmails({ agency, firestore, now }: AgencyScope, memberEmails: MemberEmail[]) {
   const { pendingEmails } = getRootCollections(firestore);
   const batch = firestore.batch();
-  for (const email of emails) {
+  for (const memberEmail of memberEmails) {
     batch.set(pendingEmails.doc(), {
+      ...memberEmail,
       agencyId: agency.id,
-      email,
       attemptCount: 0,
       nextAttemptAt: now,
     });
@@ -26,11 +27,15 @@ function storePendingEmails({ agency, firestore, now }: AgencyScope, emails: Ema
   return batch.commit();
 }
 
-/** Sends `emails` for a bounded time, and stores every unsent one for `sendPendingEmails`. */
-export async function deliverEmails(scope: AgencyScope, emails: Email[]): Promise<void> {
+/** Sends `memberEmails` for a bounded time, and stores every unsent one for `sendPendingEmails`. */
+export async function deliverEmails(
+  scope: AgencyScope,
+  memberEmails: MemberEmail[],
+): Promise<void> {
+  const emails = memberEmails.map(({ email }) => email);
   const immediateEmails = emails.length <= MAX_IMMEDIATE_EMAIL_COUNT ? emails : [];
   const sendResults = await sendEmails(scope.mailer, immediateEmails, IMMEDIATE_SEND_TIMEOUT_MS);
-  const unsentEmails = emails.filter((_, index) => !sendResults[index]);
+  const unsentEmails = memberEmails.filter((_, index) => !sendResults[index]);
   await Promise.all(
     chunk(unsentEmails, WRITE_BATCH_SIZE).map((batch) => storePendingEmails(scope, batch)),
   );

@@ -67,7 +67,9 @@ function renderEmails(scope: AgencyScope, { member, pushToken, queuedMessages }:
   const messages = queuedMessages
     .filter((queuedMessage) => shouldEmailMessage(queuedMessage, { ...member, canReceivePush }))
     .map(({ message }) => message);
-  return messages.length === 0 ? [] : [renderMessageEmail(scope, member, messages)];
+  return messages.length === 0
+    ? []
+    : [{ toUserId: member.userId, email: renderMessageEmail(scope, member, messages) }];
 }
 
 /**

@@ -49,6 +49,7 @@ interface IdempotencyRecord extends ExpiringDocument {
 /** The email of inbox messages, stored until the job sends it. An email with a token is never stored. */
 export interface PendingEmail {
   agencyId: string;
+  toUserId: string;
   email: Email;
   attemptCount: number;
   nextAttemptAt: number;

@@ -9,7 +9,7 @@ import { deliverEmails } from '../deliverEmails';
 /** Extends `createTestAgency` with failing and slow mailers. Restore all mocks after each test. */
 export async function createEmailFixture() {
   const fixture = await createTestAgency();
-  const { agency, collections, dependencies, rootCollections } = fixture;
+  const { agency, collections, dependencies, rootCollections, worker } = fixture;
   jest.spyOn(logger, 'warn').mockImplementation(noop);
 
   return {
@@ -28,7 +28,10 @@ export async function createEmailFixture() {
         text: 'Use gate 2.',
         html: '<p>Use gate 2.</p>',
       }));
-      await deliverEmails({ ...dependencies, agency, collections, mailer, now: TEST_NOW }, emails);
+      await deliverEmails(
+        { ...dependencies, agency, collections, mailer, now: TEST_NOW },
+        emails.map((email) => ({ toUserId: worker.userId, email })),
+      );
       return emails;
     },
     readPendingEmails: async () =>
