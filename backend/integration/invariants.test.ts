@@ -5,7 +5,11 @@ import fc from 'fast-check';
 import { createTestAgency } from '../src/testing/createTestAgency';
 import { commandArbitrary, COMMANDS } from './testing/agencyCommands';
 import { getOutcome } from './testing/prepareScenario';
-import { assertMinutesExportedOnce, assertSummariesUnchanged } from './testing/summaryInvariants';
+import {
+  assertMinutesExportedOnce,
+  assertSummariesUnchanged,
+  exportNextSummary,
+} from './testing/summaryInvariants';
 
 const SEAT_LIMIT = 3;
 
@@ -91,8 +95,12 @@ it('keeps its invariants after each step of random command sequences', async () 
   const acceptedCommandNames = new Set();
   const carriedLines = [];
 
-  async function runSequence(commands) {
+  async function runSequence(commands, isClosedEarly) {
     const model = await createModel();
+    // Few sequences would otherwise clock in on a closed date.
+    if (isClosedEarly) {
+      await exportNextSummary(model, 'exportPayrollSummary', 0);
+    }
     for (const { name, ...parameters } of commands) {
       const outcome = await getOutcome(COMMANDS[name](model, parameters));
       expect(outcome).not.toMatch(/^internal/);
@@ -116,7 +124,7 @@ it('keeps its invariants after each step of random command sequences', async () 
   }
 
   const sequences = fc.array(commandArbitrary, { minLength: 60, maxLength: 60 });
-  await fc.assert(fc.asyncProperty(sequences, runSequence), {
+  await fc.assert(fc.asyncProperty(sequences, fc.boolean(), runSequence), {
     seed: 1,
     numRuns: 6,
     unbiased: true,

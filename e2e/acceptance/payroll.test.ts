@@ -87,8 +87,11 @@ test('pays a shift entered into an exported week in the next payroll', async ({
   const paidRows = await readSharedRows(phone);
 
   await createBackdatedLine(agency);
+  await phone.pressButton('Next period');
   await phone.pressButton(/^Amara Obi.*Carried over/);
+  await expect(phone.getText(/goes into the payroll that covers Mon 11 Jan/)).toBeVisible();
   await phone.pressButton('Approve');
+  await phone.pressButton('Previous period');
   await phone.pressButton('Export payroll summary');
   await phone.answerDialog('Export anyway');
   expect(await readSharedRows(phone, 1)).toEqual(paidRows);

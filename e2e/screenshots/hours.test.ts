@@ -59,7 +59,7 @@ test('a line carried into the next payroll', async ({ agency }) => {
   await expect(phone.getText(/^Carried over/)).toBeVisible();
   await captureScreen(phone, 'hours-carried-in', { hasSmallVariant: true });
   await phone.pressButton('Previous week');
-  await expect(phone.getText(/the payroll that covers Mon 11 Jan/)).toBeVisible();
+  await expect(phone.getText(/in the payroll that covers Mon 11 Jan/)).toBeVisible();
   await captureScreen(phone, 'hours-carried-out');
   await phone.pressButton(/No clock-in/);
   await phone.getByRole('group', 'Payable 3h').scrollIntoViewIfNeeded();

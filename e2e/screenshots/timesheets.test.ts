@@ -137,7 +137,11 @@ test('approval and export of an unfinished period', async ({ agency }) => {
 
 test('a line added to a closed period', async ({ agency }) => {
   await seedExportedWeek(agency);
-  await approveLines(agency, [await createBackdatedLine(agency)]);
+  await createBackdatedLine(agency);
+  await phone.pressButton(/^Amara Obi.*Carried over/);
+  await phone.getText('Entered after it ended').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'timesheets-backdated-shift');
+  await phone.pressButton('Approve');
   await expect(phone.getText('From earlier periods')).toBeVisible();
   await captureScreen(phone, 'timesheets-carried-in');
   await phone.pressButton('Previous period');
@@ -145,6 +149,9 @@ test('a line added to a closed period', async ({ agency }) => {
   await captureScreen(phone, 'timesheets-carried-out', { hasSmallVariant: true });
   await phone.pressButton('Export payroll summary');
   await captureScreen(phone, 'timesheets-export-warning');
+  await phone.answerDialog('Cancel');
+  await phone.pressButton('Export');
+  await captureScreen(phone, 'timesheets-export-closed', { hasSmallVariant: true });
 });
 
 test('an empty period and the period picker', async () => {

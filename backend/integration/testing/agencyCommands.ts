@@ -101,8 +101,7 @@ export const COMMANDS = {
     callAsOwner(model, 'approveTimesheetLines', { lineIds: [selectItem(model.lines, index)?.id] }),
   exportPayrollSummary: (model, { endOffsetDays }) =>
     exportNextSummary(model, 'exportPayrollSummary', endOffsetDays),
-  exportSiteSummary: (model, { endOffsetDays }) =>
-    exportNextSummary(model, 'exportSiteSummary', endOffsetDays),
+  exportSiteSummary: (model) => exportNextSummary(model, 'exportSiteSummary', -1),
 };
 
 export const commandArbitrary = fc.record({

@@ -161,7 +161,7 @@ const ALLOWED_WHEN_READ_ONLY = {
   deactivateMember: [ADMINS, buildMemberRequest],
   exportAuditLog: [ADMINS, ({ worker }) => ({ ...PERIOD, staffUserId: worker.userId })],
   exportPayrollSummary: [ADMINS, () => ({ ...PERIOD, isFinal: true })],
-  exportSiteSummary: [ADMINS, () => ({ ...PERIOD, isFinal: true })],
+  exportSiteSummary: [ADMINS, () => PERIOD],
   exportTimesheet: [ADMINS, ({ site }) => ({ ...PERIOD, siteId: site.id })],
   getManageUrl: [OWNER, () => ({})],
   refreshPlan: [ADMINS, () => ({})],

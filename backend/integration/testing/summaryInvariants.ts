@@ -19,7 +19,7 @@ async function approveClosedLines({ callAs, owner, readCollection }) {
   await callAs(owner, 'approveTimesheetLines', { lineIds });
 }
 
-/** Exports from the end of the previous `name` summary to `endOffsetDays` after today. */
+/** Approves, then exports from the end of the previous `name` summary to `endOffsetDays` after today. */
 export async function exportNextSummary(model, name, endOffsetDays) {
   const { fixture, now } = model;
   const previousSummary = listSummaries(model, name).at(-1);
@@ -27,6 +27,7 @@ export async function exportNextSummary(model, name, endOffsetDays) {
     fromDate: previousSummary ? addDays(previousSummary.period.toDate, 1) : FIRST_DATE,
     toDate: addDays(getLocalDate(now, TEST_TIMEZONE), endOffsetDays),
   };
+  await approveClosedLines(fixture);
   const result = await fixture.callAs(fixture.owner, name, { ...period, isFinal: true });
   model.summaries.push({ name, period, result });
 }
@@ -43,7 +44,6 @@ export async function assertMinutesExportedOnce(model) {
   model.now += 7 * DAY_MS;
   fixture.setNow(model.now);
   await runScheduledJobs(fixture.dependencies);
-  await approveClosedLines(fixture);
   const expectedMin = sumBy(await fixture.readCollection('timesheetLines'), getPayableMin);
 
   for (const name of ['exportPayrollSummary', 'exportSiteSummary']) {

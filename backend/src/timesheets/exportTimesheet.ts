@@ -9,7 +9,7 @@ import type { Query } from 'firebase-admin/firestore';
 
 import type { AgencyHandler } from '../platform/handler';
 import { readExportDocuments } from '../platform/readExportDocuments';
-import { buildPeriodQuery } from './periodLines';
+import { buildPeriodQuery } from './buildPeriodQuery';
 
 export const exportTimesheet: AgencyHandler<'exportTimesheet'> = async (
   { staffUserId, siteId, ...period },

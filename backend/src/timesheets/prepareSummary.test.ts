@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
 
 import { buildTestLocation, parseTestTime, TEST_DEVICE } from '@dutymark/domain/testing';
 import { delay } from 'es-toolkit';
@@ -81,6 +82,21 @@ describe('a closed period', () => {
     expect(await exportPayroll(WEEK_1)).toEqual(firstResult);
   });
 
+  it('blocks the next summary until its later line is approved', async () => {
+    await exportPayroll(WEEK_1);
+    await createShift();
+
+    await expect(exportPayroll(WEEK_2)).toBeRefused('period_has_drafts');
+  });
+
+  it('does not block a summary by a draft on an earlier open date', async () => {
+    await exportPayroll({ fromDate: '2027-01-11', toDate: '2027-01-12' });
+    await exportPayroll({ fromDate: '2027-01-16', toDate: '2027-01-17' });
+    await createShift();
+
+    expect(await exportPayableMin(WEEK_2)).toBe(0);
+  });
+
   it('keeps a carried line on its workDate in the timesheet CSV', async () => {
     await exportPayroll(WEEK_1);
     await approveOneHour(await createShift());
@@ -146,6 +162,12 @@ describe('a period that has not ended', () => {
     expect(await exportPayroll(WEEK_2)).toEqual(firstResult);
     expect(await exportPayableMin(WEEK_3)).toBe(45);
   });
+
+  it('cannot be closed by a site summary', async () => {
+    await expect(fixture.exportCsv('exportSiteSummary', { ...WEEK_2, isFinal: true })).toBeRefused(
+      'invalid_input',
+    );
+  });
 });
 
 it.each([
@@ -173,22 +195,29 @@ it.each([
   expect([await exportPayableMin(WEEK_1), await exportPayableMin(WEEK_1)]).toEqual([total, total]);
 });
 
-it('counts a line once when its target period closes during the approval', async () => {
-  await exportPayroll(WEEK_1);
-  const { id } = await fixture.seedLine();
+it('counts a line once when its period closes during the approval', async () => {
   const { firestore } = fixture.dependencies;
-  let concurrentExport;
-  jest.spyOn(firestore, 'runTransaction').mockImplementationOnce((body) =>
-    firestore.runTransaction(async (transaction) => {
-      const result = await body(transaction);
-      concurrentExport ??= exportPayableMin({ ...WEEK_2, isFinal: true });
-      // The export finishes before this commit only if the approval holds no lock against it.
-      await Promise.race([concurrentExport, delay(1000)]);
-      return result;
-    }),
-  );
+  const approvalEvents = new EventEmitter();
+  let approval;
+  jest
+    .spyOn(firestore, 'runTransaction')
+    .mockImplementationOnce(async (closePeriod) => {
+      approval = fixture.approveLines({ lineIds: [(await fixture.seedLine()).id] });
+      await once(approvalEvents, 'read');
+      return firestore.runTransaction(closePeriod);
+    })
+    .mockImplementationOnce((approveLines) =>
+      firestore.runTransaction(async (transaction) => {
+        const result = await approveLines(transaction);
+        approvalEvents.emit('read');
+        // The export finishes before this commit only if the approval holds no lock against it.
+        await delay(1000);
+        return result;
+      }),
+    );
 
-  await fixture.approveLines({ lineIds: [id] });
+  const exportedMin = await exportPayableMin(WEEK_1);
+  await approval;
 
-  expect((await concurrentExport) + (await exportPayableMin(WEEK_3))).toBe(510);
+  expect(exportedMin + (await exportPayableMin(WEEK_2))).toBe(1020);
 });

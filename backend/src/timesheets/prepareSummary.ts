@@ -1,11 +1,15 @@
 import {
+  addDays,
   canCloseEarly,
+  EXPORT_LOOKBACK_DAY_COUNT,
+  findCarrySourceRange,
   formatCsvFileName,
   getLocalDate,
   hasPeriodEnded,
   isLineInSummary,
   MAX_EARLY_CLOSE_DAY_COUNT,
   type DateRange,
+  type LocalDate,
   type ParsedRequest,
   type SummaryType,
   type TimesheetLine,
@@ -16,6 +20,7 @@ import type { AgencyContext } from '../platform/handler';
 import { createFieldRefusal, createRefusal } from '../platform/refusal';
 import { buildClosedPeriodsQuery } from './buildClosedPeriodsQuery';
 import { closePeriod } from './closePeriod';
+import { buildPeriodQuery } from './buildPeriodQuery';
 import { countSummaryCandidates, readSummaryCandidates } from './summaryCandidates';
 
 function assertNoDrafts(lines: TimesheetLine[], { fromDate, toDate }: DateRange): void {
@@ -28,6 +33,33 @@ function assertNoDrafts(lines: TimesheetLine[], { fromDate, toDate }: DateRange)
   }
 }
 
+function assertCanCloseEarly(type: SummaryType, period: DateRange, today: LocalDate): void {
+  // An invoice that closed future dates would empty the payroll of those dates.
+  if (type === 'site') {
+    throw createFieldRefusal('isFinal', 'Only a payroll summary can close a period early.');
+  }
+  if (!canCloseEarly(period, today)) {
+    throw createFieldRefusal(
+      'toDate',
+      `A period can be closed once it has started, and up to ${MAX_EARLY_CLOSE_DAY_COUNT} days early.`,
+    );
+  }
+}
+
+/** Returns the earlier drafts that an approval might carry into `period`. */
+async function readEarlierDrafts(
+  context: AgencyContext,
+  period: DateRange,
+  closedPeriods: DateRange[],
+): Promise<TimesheetLine[]> {
+  const sourceRange = findCarrySourceRange(period, closedPeriods);
+  return sourceRange === null
+    ? []
+    : getDocuments(
+        await buildPeriodQuery(context, sourceRange).where('status', '==', 'draft').get(),
+      );
+}
+
 /** Returns the file name and the lines of a summary. A final summary closes its period. */
 export async function prepareSummary(
   type: SummaryType,
@@ -36,18 +68,19 @@ export async function prepareSummary(
 ): Promise<{ fileName: string; lines: TimesheetLine[] }> {
   const period = { fromDate: request.fromDate, toDate: request.toDate };
   const today = getLocalDate(context.now, context.agency.timezone);
-  const closedPeriods = getDocuments(await buildClosedPeriodsQuery(context, period.fromDate).get());
+  const lookbackDate = addDays(period.fromDate, -EXPORT_LOOKBACK_DAY_COUNT);
+  const closedPeriods = getDocuments(await buildClosedPeriodsQuery(context, lookbackDate).get());
   const hasEnded = hasPeriodEnded(period, closedPeriods, today);
   const isFinal = request.isFinal ?? hasEnded;
-  if (isFinal && !hasEnded && !canCloseEarly(period, today)) {
-    throw createFieldRefusal(
-      'toDate',
-      `A period can be closed once it has started, and up to ${MAX_EARLY_CLOSE_DAY_COUNT} days early.`,
-    );
+  if (isFinal && !hasEnded) {
+    assertCanCloseEarly(type, period, today);
   }
 
+  const earlierDrafts = await readEarlierDrafts(context, period, closedPeriods);
   const candidates = await readSummaryCandidates(context, period);
-  const lines = candidates.lines.filter((line) => isLineInSummary(line, period, closedPeriods));
+  const lines = [...earlierDrafts, ...candidates.lines].filter((line) =>
+    isLineInSummary(line, period, closedPeriods),
+  );
   assertNoDrafts(lines, period);
   if (!isFinal) {
     return { fileName: formatCsvFileName(`preview-${type}-summary`, period), lines };

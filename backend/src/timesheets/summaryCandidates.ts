@@ -3,7 +3,7 @@ import { sumBy, uniqBy } from 'es-toolkit';
 
 import type { AgencyScope } from '../platform/handler';
 import { readExportDocuments } from '../platform/readExportDocuments';
-import { buildPeriodQuery } from './periodLines';
+import { buildPeriodQuery } from './buildPeriodQuery';
 
 function buildCandidateQueries(scope: AgencyScope, period: DateRange) {
   const carriedLinesQuery = scope.collections.timesheetLines

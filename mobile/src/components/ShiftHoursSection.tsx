@@ -4,6 +4,7 @@ import {
   formatDuration,
   formatLocalDate,
   formatTimeOnShift,
+  isAssigned,
   type Adjustment,
   type Shift,
   type TimesheetLine,
@@ -17,6 +18,7 @@ import { useCurrentAgency } from '../data/currentAgency';
 import { useShiftHours } from '../data/shiftHours';
 import { useShiftRecords } from '../data/shiftRecords';
 import { Badge, Column, ListRow, Row, RowGroup, SectionHeading, Text } from '../ui';
+import { BackdatedShiftBanner } from './BackdatedShiftBanner';
 import { CarriedLineNote } from './CarriedLineNote';
 import { formatAdjustmentAuthor } from './formatAdjustmentAuthor';
 import { getLineStatusStyle } from './lineStatus';
@@ -66,7 +68,7 @@ interface ShiftHoursSectionProps {
 
 /** How a shift's payable time adds up, and its time requests. It needs a closed line to render. */
 export function ShiftHoursSection({ shift, omittedRequestId }: ShiftHoursSectionProps) {
-  const { collections } = useCurrentAgency();
+  const { collections, member } = useCurrentAgency();
   const { data } = combineResults({
     hours: useShiftHours(shift.id),
     adjustments: useShiftRecords(collections.adjustments, shift.id),
@@ -78,6 +80,8 @@ export function ShiftHoursSection({ shift, omittedRequestId }: ShiftHoursSection
   const { lines, payableMin } = data.hours;
   const requests = data.hours.requests.filter(({ id }) => id !== omittedRequestId);
   const adjustments = sortBy(data.adjustments, ['createdAt']);
+  const isBackdatedDraft =
+    shiftLine.status === 'draft' && isAssigned(shift) && shift.assignedAt >= shift.endAt;
 
   return (
     <>
@@ -104,6 +108,7 @@ export function ShiftHoursSection({ shift, omittedRequestId }: ShiftHoursSection
           </Text>
         </Row>
       </RowGroup>
+      {member.role === 'admin' && isBackdatedDraft && <BackdatedShiftBanner line={shiftLine} />}
       {requests.length > 0 && (
         <>
           <SectionHeading title="Requests" />

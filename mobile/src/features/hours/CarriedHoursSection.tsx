@@ -1,11 +1,17 @@
-import { formatAdjustment, getPayableMin, sortLines, type DateRange } from '@dutymark/domain';
+import {
+  formatAdjustment,
+  formatLocalDate,
+  getPayableMin,
+  sortLines,
+  type DateRange,
+} from '@dutymark/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { DateBlock } from '../../components/DateBlock';
 import { useCarriedLines } from '../../data/useCarriedLines';
 import { ListRow, RowGroup, Text } from '../../ui';
 
-/** The worker's lines of earlier weeks that are paid with `week`. The week's total omits them. */
+/** The worker's lines of earlier weeks that are carried into `week`. The week's total omits them. */
 export function CarriedHoursSection({ week }: { week: DateRange }) {
   const navigation = useNavigation();
   const { data: carriedLines = [] } = useCarriedLines(week);
@@ -26,7 +32,8 @@ export function CarriedHoursSection({ week }: { week: DateRange }) {
           onPress={() => navigation.navigate('ShiftDetail', { shiftId: line.shiftId })}
         >
           <Text variant="caption" tone="info">
-            Carried over, and paid with this week’s hours
+            Carried over to the payroll that covers{' '}
+            {formatLocalDate(line.carriedToDate ?? line.workDate)}
           </Text>
         </ListRow>
       ))}

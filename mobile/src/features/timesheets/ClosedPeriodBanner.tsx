@@ -1,12 +1,8 @@
-import { formatCount, isDateClosed, listDates, type DateRange } from '@dutymark/domain';
+import { formatCount, isPeriodClosed, type DateRange } from '@dutymark/domain';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { Banner } from '../../ui';
 import type { Timesheet } from './buildTimesheet';
-
-function isPeriodCovered(period: DateRange, closedPeriods: DateRange[]): boolean {
-  return listDates(period).every((date) => isDateClosed(date, closedPeriods));
-}
 
 interface ClosedPeriodBannerProps {
   period: DateRange;
@@ -15,7 +11,7 @@ interface ClosedPeriodBannerProps {
 
 export function ClosedPeriodBanner({ period, timesheet }: ClosedPeriodBannerProps) {
   const { summaryExports, periodCarriedOutCount } = timesheet;
-  if (!isPeriodCovered(period, summaryExports)) {
+  if (!isPeriodClosed(period, summaryExports)) {
     return null;
   }
   const payrollExports = summaryExports.filter(({ type }) => type === 'payroll');
@@ -28,7 +24,7 @@ export function ClosedPeriodBanner({ period, timesheet }: ClosedPeriodBannerProp
       tone="info"
       icon={Lock}
       title={
-        isPeriodCovered(period, payrollExports)
+        isPeriodClosed(period, payrollExports)
           ? 'Closed, payroll exported'
           : 'Closed, payroll still to export'
       }

@@ -8,7 +8,7 @@ import { useAction } from '../../data/useAction';
 import { useCallable } from '../../data/useCallable';
 import type { LiveResult } from '../../data/useLiveQuery';
 import { useServices } from '../../services/ServicesContext';
-import { RowGroup, Sheet } from '../../ui';
+import { RowGroup, Sheet, Text } from '../../ui';
 import type { Timesheet } from './buildTimesheet';
 import { ExportRow } from './ExportRow';
 import { SummaryExportSection } from './SummaryExportSection';
@@ -38,6 +38,7 @@ export function ExportSheet({
     await share.shareCsv(await exportTimesheet({ fromDate, toDate, ...filter }));
   });
   const isFiltered = filter.staffUserId !== null || filter.siteId !== null;
+  const hasCarriedRows = result.data?.rows.some(({ carryDirection }) => carryDirection !== null);
 
   function showDrafts(): void {
     sheetProps.onClose();
@@ -54,6 +55,11 @@ export function ExportSheet({
           action={timesheetExport}
         />
       </RowGroup>
+      {hasCarriedRows && (
+        <Text variant="caption" tone="muted" align="center">
+          The CSV keeps carried-over hours on the day worked, so pay from the payroll summary.
+        </Text>
+      )}
       {result.data ? (
         <SummaryExportSection period={period} timesheet={result.data} onShowDrafts={showDrafts} />
       ) : (

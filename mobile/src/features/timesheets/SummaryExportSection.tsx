@@ -9,6 +9,15 @@ import type { Timesheet } from './buildTimesheet';
 import { ExportRow } from './ExportRow';
 import { useSummaryExport } from './useSummaryExport';
 
+function describeClosing(hasEnded: boolean, isClosingEarly: boolean): string {
+  if (hasEnded) {
+    return 'Either summary closes this period for good, for both pay and invoices. Hours added after that go into a later period.';
+  }
+  return isClosingEarly
+    ? 'The payroll summary closes this period. Export the site summary after it.'
+    : 'Until this period ends, a summary is only a preview.';
+}
+
 interface SummaryExportSectionProps {
   period: DateRange;
   timesheet: Timesheet;
@@ -23,7 +32,7 @@ export function SummaryExportSection({
   const today = useToday();
   const [isClosingEarly, setIsClosingEarly] = useState(false);
   const payrollExport = useSummaryExport('payroll', { period, timesheet, isClosingEarly });
-  const siteExport = useSummaryExport('site', { period, timesheet, isClosingEarly });
+  const siteExport = useSummaryExport('site', { period, timesheet });
   const hasDrafts = timesheet.periodDraftCount > 0;
   const hasEnded = hasPeriodEnded(period, timesheet.summaryExports, today);
 
@@ -47,7 +56,7 @@ export function SummaryExportSection({
         {!hasDrafts && !hasEnded && canCloseEarly(period, today) && (
           <SwitchRow
             title="Close early"
-            subtitle="To pay before this period ends"
+            subtitle="To run payroll before this period ends"
             isOn={isClosingEarly}
             onChange={setIsClosingEarly}
           />
@@ -62,9 +71,7 @@ export function SummaryExportSection({
         />
       ) : (
         <Text variant="caption" tone="muted" align="center">
-          {payrollExport.isFinal
-            ? 'A summary closes its period. Hours added after that go into the next one.'
-            : 'Until this period ends, a summary is only a preview.'}
+          {describeClosing(hasEnded, isClosingEarly)}
         </Text>
       )}
     </>

@@ -14,7 +14,7 @@ import { partition } from 'es-toolkit';
 import { filterRecords, type RecordFilter } from '../../components/recordFilter';
 
 interface TimesheetRecords {
-  /** The lines that are dated in the period or carried into it. */
+  /** The lines that are dated in the period, or that are or would be carried into it. */
   lines: TimesheetLine[];
   pendingRequests: TimeRequest[];
   summaryExports: SummaryExport[];

@@ -6,8 +6,13 @@ function buildExport(fromDay, toDay, type = 'payroll') {
   return { type, fromDate: `2027-01-${fromDay}`, toDate: `2027-01-${toDay}` };
 }
 
-function listPayrollWarnings(summaryExports, periodCarriedOutCount = 0) {
-  return listExportWarnings('payroll', PERIOD, { summaryExports, periodCarriedOutCount });
+function listPayrollWarnings(summaryExports, counts = {}) {
+  return listExportWarnings('payroll', PERIOD, {
+    summaryExports,
+    periodLineCount: 5,
+    periodCarriedOutCount: 0,
+    ...counts,
+  });
 }
 
 it.each([
@@ -20,11 +25,17 @@ it.each([
 });
 
 it.each([
-  ['an overlap', [buildExport('04', '11')], 0, 'already exported for 4 – 11 January'],
-  ['a gap', [buildExport('01', '07')], 0, 'No payroll summary covers 8 – 10 January'],
-  ['lines added since the first export', [buildExport('11', '17')], 2, 'leaves out 2 lines'],
-])('warns of %s', (_, summaryExports, carriedOutCount, expectedText) => {
-  expect(listPayrollWarnings(summaryExports, carriedOutCount)).toEqual([
+  ['an overlap', [buildExport('04', '11')], {}, 'already exported for 4 – 11 January'],
+  ['a gap', [buildExport('01', '07')], {}, 'No payroll summary covers 8 – 10 January'],
+  [
+    'lines added since the first export',
+    [buildExport('11', '17')],
+    { periodCarriedOutCount: 2 },
+    'leaves out 2 lines',
+  ],
+  ['closing an empty period', [], { periodLineCount: 0 }, 'closes it for good'],
+])('warns of %s', (_, summaryExports, counts, expectedText) => {
+  expect(listPayrollWarnings(summaryExports, counts)).toEqual([
     expect.stringContaining(expectedText),
   ]);
 });

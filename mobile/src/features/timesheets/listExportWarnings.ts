@@ -2,6 +2,7 @@ import {
   addDays,
   formatCount,
   formatDateRange,
+  isPeriodClosed,
   type DateRange,
   type SummaryType,
 } from '@dutymark/domain';
@@ -23,7 +24,7 @@ function findGap(period: DateRange, exportedPeriods: DateRange[]): DateRange | u
 export function listExportWarnings(
   type: SummaryType,
   period: DateRange,
-  { summaryExports, periodCarriedOutCount }: Timesheet,
+  { summaryExports, periodLineCount, periodCarriedOutCount }: Timesheet,
 ): string[] {
   const exportedPeriods = summaryExports.filter((summaryExport) => summaryExport.type === type);
   const isRepeat = exportedPeriods.some(
@@ -35,6 +36,9 @@ export function listExportWarnings(
   );
   const gap = findGap(period, otherPeriods);
   return compact([
+    periodLineCount === 0 &&
+      !isPeriodClosed(period, summaryExports) &&
+      'This period has no hours. Exporting closes it for good, so any that you add go into a later period.',
     overlaps.length > 0 &&
       `This file repeats hours that you already exported for ${overlaps.map(formatDateRange).join(', ')}. Don’t ${type === 'payroll' ? 'pay' : 'invoice'} them twice.`,
     gap && `No ${type} summary covers ${formatDateRange(gap)} yet. Export that too.`,

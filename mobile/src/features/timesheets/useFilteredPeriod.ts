@@ -1,6 +1,5 @@
-import { addDays, type DateRange } from '@dutymark/domain';
-import { unionBy } from 'es-toolkit';
-import { query, where } from 'firebase/firestore';
+import type { DateRange } from '@dutymark/domain';
+import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import type { RecordFilter } from '../../components/recordFilter';
@@ -9,39 +8,39 @@ import { useCurrentAgency } from '../../data/currentAgency';
 import { usePendingTimeRequests } from '../../data/usePendingTimeRequests';
 import { usePeriodRecords } from '../../data/usePeriodRecords';
 import { useCarriedLines } from '../../data/useCarriedLines';
-import { useLiveQuery, type LiveResult } from '../../data/useLiveQuery';
+import type { LiveResult } from '../../data/useLiveQuery';
+import { useSummaryExports } from '../../data/useSummaryExports';
 import { buildTimesheet, type Timesheet } from './buildTimesheet';
-
-/** Reaches the previous export even if a month was skipped. */
-const EXPORT_LOOKBACK_DAY_COUNT = 62;
-
-function useSummaryExports({ fromDate }: DateRange) {
-  const { agency, collections } = useCurrentAgency();
-  return useLiveQuery({
-    key: ['summaryExports', agency.id, fromDate],
-    source: query(
-      collections.summaryExports,
-      where('toDate', '>=', addDays(fromDate, -EXPORT_LOOKBACK_DAY_COUNT)),
-    ),
-  });
-}
+import { useCarriedDrafts } from './useCarriedDrafts';
 
 export function useFilteredPeriod(period: DateRange, filter: RecordFilter): LiveResult<Timesheet> {
   const { collections } = useCurrentAgency();
+  const exportsResult = useSummaryExports(period.fromDate);
   const result = combineResults({
     datedLines: usePeriodRecords(collections.timesheetLines, period),
     carriedLines: useCarriedLines(period),
+    carriedDrafts: useCarriedDrafts(period, exportsResult.data),
     pendingRequests: usePendingTimeRequests(),
-    summaryExports: useSummaryExports(period),
+    summaryExports: exportsResult,
   });
-  const { datedLines, carriedLines, pendingRequests, summaryExports } = result.data ?? {};
+  const { datedLines, carriedLines, carriedDrafts, pendingRequests, summaryExports } =
+    result.data ?? {};
   const { fromDate, toDate } = period;
   const data = useMemo(() => {
-    if (!datedLines || !carriedLines || !pendingRequests || !summaryExports) {
+    if (!datedLines || !carriedLines || !carriedDrafts || !pendingRequests || !summaryExports) {
       return undefined;
     }
-    const lines = unionBy(datedLines, carriedLines, ({ id }) => id);
+    const lines = uniqBy([...datedLines, ...carriedLines, ...carriedDrafts], ({ id }) => id);
     return buildTimesheet({ lines, pendingRequests, summaryExports }, { fromDate, toDate }, filter);
-  }, [carriedLines, datedLines, filter, fromDate, pendingRequests, summaryExports, toDate]);
+  }, [
+    carriedDrafts,
+    carriedLines,
+    datedLines,
+    filter,
+    fromDate,
+    pendingRequests,
+    summaryExports,
+    toDate,
+  ]);
   return { ...result, data };
 }

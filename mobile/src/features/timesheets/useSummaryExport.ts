@@ -35,13 +35,13 @@ export function useSummaryExport(
     if (!isFinal) {
       return requestConfirmation({
         title: 'This period hasn’t ended',
-        message: `This file is a preview, so don’t pay or invoice from it. Export it again after ${formatLocalDate(toDate)}, or choose Close early under Export.`,
+        message: `This file is a preview, so don’t pay or invoice from it. Export it again after ${formatLocalDate(toDate)}. To run payroll sooner, choose Close early under Export.`,
         confirmLabel: 'Export preview',
       });
     }
     const warnings = listExportWarnings(type, period, timesheet);
     if (!hasEnded) {
-      const consequence = `Hours worked or corrected from now to the end of ${formatLocalDate(toDate)} go into the next period. You can’t undo this.`;
+      const consequence = `Hours worked or corrected from now to the end of ${formatLocalDate(toDate)} are paid and invoiced in the next period. You can’t undo this.`;
       return requestConfirmation({
         title: 'Close this period now?',
         message: [consequence, ...warnings].join('\n\n'),

@@ -47,7 +47,10 @@ export const exportDefinition = {
 const summaryDefinition = {
   ...exportDefinition,
   request: exportPeriodSchema.safeExtend({
-    /** True closes the period; false gives a preview. The default is `hasPeriodEnded`. */
+    /**
+     * True closes the period; false gives a preview. The default is `hasPeriodEnded`. Only a payroll
+     * summary can close a period that has not ended.
+     */
     isFinal: z.boolean().nullish(),
   }),
 } as const;
