@@ -12,7 +12,7 @@ import type { LiveResult } from '../../data/useLiveQuery';
 
 /** Until the server answers, gives the copy in a loaded list, so the screen opens at once and offline. */
 export function useShiftWithFallback(shiftId: string): LiveResult<Shift | null> {
-  const { agency, collections } = useCurrentAgency();
+  const { agency, collections, member } = useCurrentAgency();
   const queryClient = useQueryClient();
   const result = useShift(shiftId);
   if (result.data !== undefined) {
@@ -20,11 +20,16 @@ export function useShiftWithFallback(shiftId: string): LiveResult<Shift | null> 
   }
 
   const ownShiftsKey = [PERSISTED_KEY_PREFIX, ...getOwnShiftsKey(agency.id)];
+  // These lists stay in the cache for some minutes after the user loses the admin role.
+  const adminLists =
+    member.role === 'admin'
+      ? queryClient.getQueriesData<ListState<Shift>>({
+          queryKey: getListKeyPrefix(collections.shifts),
+        })
+      : [];
   const lists = [
     { key: ownShiftsKey, shifts: queryClient.getQueryData<Shift[]>(ownShiftsKey) },
-    ...queryClient
-      .getQueriesData<ListState<Shift>>({ queryKey: getListKeyPrefix(collections.shifts) })
-      .map(([key, state]) => ({ key, shifts: state?.documents })),
+    ...adminLists.map(([key, state]) => ({ key, shifts: state?.documents })),
   ];
   const copies = lists.flatMap(({ key, shifts = [] }) =>
     shifts.filter(({ id }) => id === shiftId).map((shift) => ({ key, shift })),
