@@ -1,9 +1,10 @@
-import { buildTestShift } from '@dutymark/domain/testing';
+import { buildTestMembership, buildTestShift } from '@dutymark/domain/testing';
 import { range } from 'es-toolkit';
 
 import { addWriteTime } from '../../backend/src/platform/addWriteTime';
-import { QUERY_URL, seedNamedShift } from '../support/dashboard';
+import { LISTEN_URL, QUERY_URL, seedNamedShift } from '../support/dashboard';
 import { expect, test } from '../support/fixtures';
+import { seedMessages } from '../support/seedMessages';
 
 /** Writes today's shifts in one commit, so that the listener receives only some of them. */
 function seedShiftBatch({ collections, dependencies }, shiftCount) {
@@ -13,6 +14,27 @@ function seedShiftBatch({ collections, dependencies }, shiftCount) {
     batch.set(collections.shifts.doc(shift.id), addWriteTime(shift));
   }
   return batch.commit();
+}
+
+/** Writes Aaron 10 to Aaron 39 in one commit; the listener's result never includes Aaron 10. */
+function seedMemberBatch({ collections, dependencies }, writtenAt) {
+  const batch = dependencies.firestore.batch();
+  for (const index of range(10, 40)) {
+    const id = `batch-${index}`;
+    const member = buildTestMembership({ id, userId: id, name: `Aaron ${index}` });
+    batch.set(collections.memberships.doc(id), { ...member, writtenAt });
+  }
+  return batch.commit();
+}
+
+async function openStaff(agency, openPhone) {
+  const phone = await openPhone(agency.owner);
+  await phone.openTab('Staff');
+  await phone
+    .getText(/^(Aaron|Amara)/)
+    .first()
+    .waitFor();
+  return phone;
 }
 
 async function openDashboard(agency, openPhone) {
@@ -83,6 +105,53 @@ test('reports stale data until the missed writes can be fetched', async ({ agenc
   await expect(phone.getText('Live')).toBeVisible();
 });
 
+test('reports stale data while the missed writes are slow to arrive', async ({
+  agency,
+  openPhone,
+}) => {
+  const { phone } = await openDashboard(agency, openPhone);
+  await phone.page.route(QUERY_URL, () => {});
+
+  await seedShiftBatch(agency, 60);
+
+  await expect(phone.getText(/^Can’t refresh/)).toBeVisible();
+});
+
+test('shows every member of a commit that follows a later write', async ({ agency, openPhone }) => {
+  const phone = await openStaff(agency, openPhone);
+  const writtenAt = Date.now();
+  await agency.seedMember({ name: 'Ben Cole' });
+  await phone.getText('Ben Cole').waitFor();
+
+  await seedMemberBatch(agency, writtenAt - 1);
+
+  await expect(phone.getText('Aaron 10')).toBeVisible({ timeout: 10_000 });
+});
+
+test('finds a member that the listener never delivers', async ({ agency, openPhone }) => {
+  await seedMemberBatch(agency, Date.now());
+  const phone = await openStaff(agency, openPhone);
+  await phone.openTab('Dashboard');
+  await agency.collections.memberships
+    .doc(agency.worker.id)
+    .update({ name: 'Aadi Rao', writtenAt: agency.worker.writtenAt + 1 });
+
+  await phone.openTab('Staff');
+
+  await expect(phone.getText('Aadi Rao')).toBeVisible();
+});
+
+test('removes a moved shift while the listener is stalled', async ({ agency, openPhone }) => {
+  const { phone, shift } = await openDashboard(agency, openPhone);
+  await phone.setState({ isOnline: false });
+  await phone.page.route(LISTEN_URL, () => {});
+  await seedNamedShift(agency, 'Amara Obi', '13T09:00', '13T17:00', { id: shift.id });
+
+  await phone.setState({ isOnline: true });
+
+  await expect(phone.getText('No shifts today.')).toBeVisible();
+});
+
 test('names the connection as the cause of a failed first load', async ({ agency, openPhone }) => {
   await agency.seedShift();
   const phone = await openPhone();
@@ -100,4 +169,23 @@ test('opens a listed shift offline', async ({ agency, openPhone }) => {
   await phone.pressButton(/^Amara Obi/);
 
   await expect(phone.getByRole('heading', 'Details')).toBeVisible();
+});
+
+test('shows a former admin no copy of a listed shift', async ({ agency, openPhone }) => {
+  const admin = await agency.seedAccount({ name: 'Ben Cole', role: 'admin' });
+  const shift = await agency.seedShift();
+  await seedMessages(agency, admin, [
+    { topic: 'absence_alert', title: 'Cover needed', shiftId: shift.id },
+  ]);
+  const phone = await openPhone(admin);
+  await phone.getButton('1 scheduled').waitFor();
+  await agency.callAs(agency.owner, 'changeMemberRole', { userId: admin.userId, role: 'staff' });
+  await phone.openTab('Inbox');
+  await phone.getButton(/Cover needed/).waitFor();
+  await phone.setState({ isOnline: false });
+
+  await phone.pressButton(/Cover needed/);
+
+  await expect(phone.getText('This will load as soon as you’re back online.')).toBeVisible();
+  await expect(phone.getByRole('heading', 'Details')).toBeHidden();
 });

@@ -18,6 +18,7 @@ export function usePeriodRecords<Document extends Shift | TimesheetLine>(
       constraint: and(where('workDate', '>=', fromDate), where('workDate', '<=', toDate)),
       matchesDocument: ({ workDate }) => includesDate(period, workDate),
     },
+    checksumField: 'revision',
     isEnabled,
   });
 }

@@ -1,14 +1,13 @@
 // Benchmarks import this file in Node, so it must not import React Native.
-import { LIMITS, SECOND_MS } from '@dutymark/domain';
+import { LIMITS } from '@dutymark/domain';
+import { uniqBy } from 'es-toolkit';
 import { limit, orderBy, query, type CollectionReference } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
 import { AppError } from '../errors';
-import { LATEST_WRITE_COUNT } from './listState';
+import { LATEST_WRITE_COUNT, type ListDocument } from './listState';
 
-const PAGE_SIZE = 10_000;
-/** Concurrent writes can commit in a different order from their `writtenAt`. */
-const COMMIT_DELAY_MS = SECOND_MS;
+export const PAGE_SIZE = 10_000;
 
 /** One condition in two forms: for the server, and for a document that the listener delivers. */
 export interface ListFilter<Document> {
@@ -31,14 +30,6 @@ export function buildLatestWritesQuery<Document>(collection: CollectionReference
   return query(collection, orderBy('writtenAt', 'desc'), limit(LATEST_WRITE_COUNT));
 }
 
-export function buildMissedWritesQuery<Document>(
-  collection: CollectionReference<Document>,
-  cursor: number,
-): lite.Query<Document> {
-  const constraint = lite.and(lite.where('writtenAt', '>', cursor - COMMIT_DELAY_MS));
-  return buildListQuery(collection, constraint);
-}
-
 async function assertWithinLimit(source: lite.Query<unknown>): Promise<void> {
   const maxCount = LIMITS.exportLineCount;
   const snapshot = await lite.getCount(lite.query(source, lite.limit(maxCount + 1)));
@@ -48,7 +39,9 @@ async function assertWithinLimit(source: lite.Query<unknown>): Promise<void> {
 }
 
 /** Reads `source` in pages. Past the limit it rejects with `list_too_large` after one page. */
-export async function fetchDocuments<Document>(source: lite.Query<Document>): Promise<Document[]> {
+export async function fetchDocuments<Document extends ListDocument>(
+  source: lite.Query<Document>,
+): Promise<Document[]> {
   const pageQuery = lite.query(source, lite.limit(PAGE_SIZE));
   let { docs } = await lite.getDocs(pageQuery);
   if (docs.length === PAGE_SIZE) {
@@ -60,11 +53,6 @@ export async function fetchDocuments<Document>(source: lite.Query<Document>): Pr
     ({ docs } = await lite.getDocs(lite.query(pageQuery, lite.startAfter(docs.at(-1)))));
     pages.push(docs.map((document) => document.data()));
   }
-  return pages.flat();
-}
-
-/** Costs one read per 1,000 documents. */
-export async function fetchRevisionSum(source: lite.Query<unknown>): Promise<number> {
-  const snapshot = await lite.getAggregate(source, { revisionSum: lite.sum('revision') });
-  return snapshot.data().revisionSum;
+  // A write between two pages can move a document from the first into the second.
+  return uniqBy(pages.flat(), ({ id }) => id);
 }

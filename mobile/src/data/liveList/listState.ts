@@ -10,49 +10,46 @@ export interface ListDocument {
 
 export interface ListState<Document> {
   documents: Document[];
-  /** `writtenAt` of the collection's latest write that `documents` reflects. */
-  cursor: number;
+  /** The listener's result that `documents` reflects, latest write first. */
+  latestWrites: Document[];
 }
 
-function getWriteTime({ writtenAt = 0 }: ListDocument): number {
-  return writtenAt;
+export function getWriteTime(document: ListDocument | undefined): number {
+  return document?.writtenAt ?? 0;
 }
 
-export function getLatestWriteTime(documents: ListDocument[]): number {
-  return documents.reduce((latest, document) => Math.max(latest, getWriteTime(document)), 0);
-}
-
-/** Whether writes can lie between `cursor` and the oldest of `latestWrites`. */
-export function hasMissedWrites(cursor: number, latestWrites: ListDocument[]): boolean {
-  return (
-    latestWrites.length === LATEST_WRITE_COUNT &&
-    latestWrites.every((document) => getWriteTime(document) > cursor)
+function isApplied(state: ListState<ListDocument>, write: ListDocument): boolean {
+  return state.latestWrites.some(
+    ({ id, writtenAt }) => id === write.id && writtenAt === write.writtenAt,
   );
 }
 
+/** If the last entry of a full result is new, the limit can have cut off other new writes. */
+export function hasMissedWrites(
+  state: ListState<ListDocument>,
+  latestWrites: ListDocument[],
+): boolean {
+  const lastEntry = latestWrites[LATEST_WRITE_COUNT - 1];
+  return lastEntry !== undefined && !isApplied(state, lastEntry);
+}
+
 /**
- * Adds, replaces or removes each of `writes` according to `matchesQuery`, unless the list already
- * has that version or a later one. Returns `state` itself if nothing changes.
+ * Adds, replaces or removes each of `writes` according to `matchesDocument`, unless the list already
+ * has that version or a later one. Returns `documents` itself if nothing changes.
  */
 export function applyWrites<Document extends ListDocument>(
-  state: ListState<Document>,
+  documents: Document[],
   writes: Document[],
-  matchesQuery: (document: Document) => boolean,
-): ListState<Document> {
-  const cursor = getLatestWriteTime(writes);
-  // A snapshot from before the last fetch could restore a document that the fetch removed.
-  if (cursor < state.cursor) {
-    return state;
-  }
-
-  const documentsById = new Map(state.documents.map((document) => [document.id, document]));
+  matchesDocument: (document: Document) => boolean,
+): Document[] {
+  const documentsById = new Map(documents.map((document) => [document.id, document]));
   let hasChanged = false;
   for (const write of writes) {
     const listedDocument = documentsById.get(write.id);
     if (listedDocument && getWriteTime(listedDocument) >= getWriteTime(write)) {
       continue;
     }
-    if (matchesQuery(write)) {
+    if (matchesDocument(write)) {
       documentsById.set(write.id, write);
       hasChanged = true;
     } else if (listedDocument) {
@@ -60,9 +57,15 @@ export function applyWrites<Document extends ListDocument>(
       hasChanged = true;
     }
   }
+  return hasChanged ? [...documentsById.values()] : documents;
+}
 
-  if (hasChanged) {
-    return { documents: [...documentsById.values()], cursor };
-  }
-  return cursor === state.cursor ? state : { ...state, cursor };
+/** Applies only new writes: an old one could restore a document that a fetch has since removed. */
+export function applyLatestWrites<Document extends ListDocument>(
+  state: ListState<Document>,
+  latestWrites: Document[],
+  matchesDocument: (document: Document) => boolean,
+): ListState<Document> {
+  const newWrites = latestWrites.filter((write) => !isApplied(state, write));
+  return { documents: applyWrites(state.documents, newWrites, matchesDocument), latestWrites };
 }

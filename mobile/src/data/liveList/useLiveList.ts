@@ -1,32 +1,21 @@
 import { MINUTE_MS, SECOND_MS } from '@dutymark/domain';
 import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
-import type { CollectionReference } from 'firebase/firestore';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { sendRequest } from '../callFunction';
-import { getErrorDetails } from '../errors';
+import { AppError, getErrorDetails } from '../errors';
 import { useLiveQuery, type LiveResult } from '../useLiveQuery';
-import {
-  buildLatestWritesQuery,
-  buildListQuery,
-  buildMissedWritesQuery,
-  fetchDocuments,
-  type ListFilter,
-} from './listQueries';
-import {
-  applyWrites,
-  getLatestWriteTime,
-  hasMissedWrites,
-  type ListDocument,
-  type ListState,
-} from './listState';
+import { fetchListState, type ListSource } from './fetchListState';
+import { buildLatestWritesQuery } from './listQueries';
+import { applyLatestWrites, hasMissedWrites, type ListDocument, type ListState } from './listState';
 
 const FETCH_TIMEOUT_MS = 2 * MINUTE_MS;
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+const MAX_LAG_MS = 5 * SECOND_MS;
 
-export interface LiveListOptions<Document> {
-  collection: CollectionReference<Document>;
-  filter: ListFilter<Document>;
+const LAG_ERROR = new AppError('timeout', `The list lags its listener by over ${MAX_LAG_MS} ms.`);
+
+export interface LiveListOptions<Document> extends ListSource<Document> {
   isEnabled?: boolean;
 }
 
@@ -35,76 +24,97 @@ export function getListKeyPrefix({ path }: { path: string }): QueryKey {
   return ['liveList', path];
 }
 
-export function getListKey<Document>({ collection, filter }: LiveListOptions<Document>): QueryKey {
+export function getListKey<Document>({ collection, filter }: ListSource<Document>): QueryKey {
   return [...getListKeyPrefix(collection), ...filter.key];
 }
 
-/** Fetches once, and again only after a failure that a retry can fix. */
-function useFetchedOnce<Data>(key: QueryKey, isEnabled: boolean, fetchData: () => Promise<Data>) {
-  return useQuery({
-    queryKey: key,
-    queryFn: () => sendRequest(fetchData, FETCH_TIMEOUT_MS),
-    enabled: ({ state }) => isEnabled && getErrorDetails(state.error).reason !== 'list_too_large',
-    staleTime: Infinity,
-    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
-    // `applyWrites` already keeps unchanged documents, without comparing their fields.
-    structuralSharing: false,
-  });
+export function isListTooLarge(error: Error | null): boolean {
+  return getErrorDetails(error).reason === 'list_too_large';
+}
+
+/** Returns an error once a list has lagged for `MAX_LAG_MS` without a change of `updatedAt`. */
+function useLagError(isLagging: boolean, updatedAt: number): Error | null {
+  const [error, setError] = useState<Error | null>(null);
+  useEffect(() => {
+    if (!isLagging) {
+      return;
+    }
+    const timer = setTimeout(() => setError(LAG_ERROR), MAX_LAG_MS);
+    return () => {
+      clearTimeout(timer);
+      setError(null);
+    };
+  }, [isLagging, updatedAt]);
+  return error;
 }
 
 /**
  * A live, unordered list that grows with the agency; only admins can read it. The full SDK spends
  * milliseconds on each document of a listener's result, so the list is fetched once and then kept
  * current by a small listener on the collection's latest writes.
+ *
+ * That listener never delivers a write that commits after `LATEST_WRITE_COUNT` later ones, so
+ * screens use `useReconciledList`, which finds it.
  */
 export function useLiveList<Document extends ListDocument>({
-  collection,
-  filter,
   isEnabled = true,
   isHidden,
-}: LiveListOptions<Document> & { isHidden?: boolean }): LiveResult<Document[]> {
+  ...source
+}: LiveListOptions<Document> & { isHidden: boolean }): LiveResult<Document[]> {
   const queryClient = useQueryClient();
-  const key = getListKey({ collection, filter });
+  const listKey = getListKey(source);
+  const listenerKey = ['latestWrites', source.collection.path];
+  // Components share both results, so updates read the cache and not the values of one render.
+  const getListQuery = () => queryClient.getQueryState<ListState<Document>>(listKey);
+  const getLatestWrites = () => queryClient.getQueryData<Document[]>(listenerKey) ?? [];
 
   const listener = useLiveQuery({
-    key: ['latestWrites', collection.path],
-    source: isEnabled ? buildLatestWritesQuery(collection) : null,
+    key: listenerKey,
+    source: isEnabled ? buildLatestWritesQuery(source.collection) : null,
     isHidden,
   });
-  const latestWrites = isEnabled ? listener.data : undefined;
+  const isActive = isEnabled && !isHidden && listener.data !== undefined;
 
-  // The cursor is taken before the fetch, so a write that the fetch misses is applied afterwards.
-  const list = useFetchedOnce<ListState<Document>>(key, latestWrites !== undefined, async () => ({
-    cursor: getLatestWriteTime(latestWrites ?? []),
-    documents: await fetchDocuments(buildListQuery(collection, filter.constraint)),
-  }));
-  const storedState = list.data;
+  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
+    queryKey: listKey,
+    queryFn: () =>
+      sendRequest(
+        () => fetchListState(source, getListQuery()?.data, getLatestWrites()),
+        FETCH_TIMEOUT_MS,
+      ),
+    enabled: ({ state }) => isActive && !isListTooLarge(state.error),
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
+    // `applyWrites` already keeps unchanged documents, without comparing their fields.
+    structuralSharing: false,
+    notifyOnChangeProps: isHidden ? [] : undefined,
+  });
+  const isLagging = data !== undefined && data.latestWrites !== listener.data;
+  const lagError = useLagError(isActive && isLagging && isFetching, dataUpdatedAt);
 
-  const cursor = storedState?.cursor ?? Infinity;
-  const isBehind = hasMissedWrites(cursor, latestWrites ?? []);
-  const missedWritesKey = ['missedWrites', collection.path, isBehind && cursor];
-  const missedWrites = useFetchedOnce(missedWritesKey, isBehind, () =>
-    fetchDocuments(buildMissedWritesQuery(collection, cursor)),
-  );
-
-  const writes = isBehind ? missedWrites.data : latestWrites;
-  const state = storedState && applyWrites(storedState, writes ?? [], filter.matchesDocument);
   useEffect(() => {
-    // A fetch can replace the stored state between the render and this effect.
-    if (state !== storedState && queryClient.getQueryData(key) === storedState) {
-      queryClient.setQueryData(key, state);
+    const { data: state, status, fetchStatus } = getListQuery() ?? {};
+    // A running fetch would overwrite the update, and the update would clear a failed one's error.
+    if (!isActive || state === undefined || fetchStatus !== 'idle' || status === 'error') {
+      return;
+    }
+    const latestWrites = getLatestWrites();
+    if (hasMissedWrites(state, latestWrites)) {
+      void refetch();
+    } else if (state.latestWrites !== latestWrites) {
+      const { matchesDocument } = source.filter;
+      queryClient.setQueryData(listKey, applyLatestWrites(state, latestWrites, matchesDocument));
     }
   });
 
-  const fetchError = list.error ?? missedWrites.error;
   return {
-    data: state?.documents,
-    error: listener.error ?? fetchError,
-    updatedAt: fetchError ? list.dataUpdatedAt : listener.updatedAt,
+    data: data?.documents,
+    error: listener.error ?? error ?? lagError,
+    updatedAt: error || isLagging ? dataUpdatedAt : listener.updatedAt,
     refetch() {
       listener.refetch();
-      if (latestWrites !== undefined) {
-        void list.refetch({ cancelRefetch: false });
+      if (isActive) {
+        void refetch({ cancelRefetch: false });
       }
     },
   };

@@ -1,25 +1,25 @@
 import { SECOND_MS } from '@dutymark/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { sumBy } from 'es-toolkit';
 
 import { useIsOnline } from '../../store/connectivity';
 import { sendRequest } from '../callFunction';
 import { useIsForeground } from '../useIsForeground';
 import type { LiveResult } from '../useLiveQuery';
 import { usePushListener } from '../usePushListener';
-import { buildListQuery, fetchRevisionSum } from './listQueries';
+import { calculateChecksum, fetchChecksum, type ChecksumField } from './listChecksum';
+import { buildListQuery } from './listQueries';
 import type { ListDocument, ListState } from './listState';
 import { reconcileList } from './reconcileList';
-import { getListKey, useLiveList, type LiveListOptions } from './useLiveList';
+import { getListKey, isListTooLarge, useLiveList, type LiveListOptions } from './useLiveList';
 
 const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 /** A live list that is also compared with the server, while visible: every 15 s and on a push. */
-export function useReconciledList<Document extends ListDocument & { revision: number }>(
-  options: LiveListOptions<Document>,
+export function useReconciledList<Document extends ListDocument>(
+  options: LiveListOptions<Document> & { checksumField: ChecksumField },
 ): LiveResult<Document[]> {
-  const { collection, filter, isEnabled = true } = options;
+  const { collection, filter, checksumField, isEnabled = true } = options;
   const key = getListKey(options);
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
@@ -27,11 +27,12 @@ export function useReconciledList<Document extends ListDocument & { revision: nu
   const isOnline = useIsOnline();
 
   const list = useLiveList({ ...options, isHidden: !isFocused });
-  const isPolling = isEnabled && isFocused && isForeground && isOnline && list.data !== undefined;
+  const isLoaded = list.data !== undefined && !isListTooLarge(list.error);
+  const isPolling = isEnabled && isFocused && isForeground && isOnline && isLoaded;
 
   function getLocalSum(): number {
     const documents = queryClient.getQueryData<ListState<Document>>(key)?.documents ?? [];
-    return sumBy(documents, ({ revision }) => revision);
+    return calculateChecksum(documents, checksumField);
   }
 
   const poll = useQuery({
@@ -40,7 +41,7 @@ export function useReconciledList<Document extends ListDocument & { revision: nu
       const source = buildListQuery(collection, filter.constraint);
       await reconcileList({
         getLocalSum,
-        fetchServerSum: () => sendRequest(() => fetchRevisionSum(source)),
+        fetchServerSum: () => sendRequest(() => fetchChecksum(source, checksumField)),
         refetchList: list.refetch,
       });
       return null;

@@ -9,5 +9,6 @@ export function useDashboardShifts(date: LocalDate) {
   return useReconciledList({
     collection: collections.shifts,
     filter: buildDashboardFilter(date, agency.timezone),
+    checksumField: 'revision',
   });
 }
