@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { CollectionReference } from 'firebase/firestore';
 import { and, getDocs, limit, query, where } from 'firebase/firestore/lite';
 
-import { buildListQuery, fetchDocuments, PAGE_SIZE, type ListFilter } from './listQueries';
+import { buildLiteQuery, fetchDocuments, PAGE_SIZE, type ListFilter } from './listQueries';
 import {
   applyWrites,
   getWriteTime,
@@ -33,7 +33,7 @@ async function fetchMissedWrites<Document extends ListDocument>(
   );
   const constraint = and(where('writtenAt', '>', gapStartAt - COMMIT_DELAY_MS));
   const maxCount = clamp(state.documents.length, MIN_MISSED_WRITE_LIMIT, PAGE_SIZE);
-  const { docs } = await getDocs(query(buildListQuery(collection, constraint), limit(maxCount)));
+  const { docs } = await getDocs(query(buildLiteQuery(collection, constraint), limit(maxCount)));
   return docs.length < maxCount ? docs.map((document) => document.data()) : null;
 }
 
@@ -55,6 +55,6 @@ export async function fetchListState<Document extends ListDocument>(
       };
     }
   }
-  const documents = await fetchDocuments(buildListQuery(collection, filter.constraint));
+  const documents = await fetchDocuments(buildLiteQuery(collection, filter.constraint));
   return { documents, latestWrites };
 }

@@ -18,7 +18,7 @@ export interface ListFilter<Document> {
 }
 
 /** Firestore Lite reads over REST and keeps no cache, which is most of the full SDK's cost. */
-export function buildListQuery<Document>(
+export function buildLiteQuery<Document>(
   { firestore, path }: CollectionReference<Document>,
   constraint: lite.QueryCompositeFilterConstraint,
 ): lite.Query<Document> {

@@ -8,7 +8,7 @@ import { useIsForeground } from '../useIsForeground';
 import type { LiveResult } from '../useLiveQuery';
 import { usePushListener } from '../usePushListener';
 import { calculateChecksum, fetchChecksum, type ChecksumField } from './listChecksum';
-import { buildListQuery } from './listQueries';
+import { buildLiteQuery } from './listQueries';
 import type { ListDocument, ListState } from './listState';
 import { reconcileList } from './reconcileList';
 import { getListKey, isListTooLarge, useLiveList, type LiveListOptions } from './useLiveList';
@@ -38,7 +38,7 @@ export function useReconciledList<Document extends ListDocument>(
   const poll = useQuery({
     queryKey: ['poll', ...key],
     async queryFn() {
-      const source = buildListQuery(collection, filter.constraint);
+      const source = buildLiteQuery(collection, filter.constraint);
       await reconcileList({
         getLocalSum,
         fetchServerSum: () => sendRequest(() => fetchChecksum(source, checksumField)),
