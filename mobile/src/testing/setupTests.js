@@ -15,3 +15,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
+
+// Transforming a lazily loaded module can block for longer than the emulators' 5 s keep-alive
+// timeout, after which Node's `fetch` would reuse a closed socket.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (url, options = {}) => {
+  const headers = new Headers(options.headers);
+  headers.set('connection', 'close');
+  return nodeFetch(url, { ...options, headers });
+};
