@@ -1,5 +1,5 @@
-// storedData.v1.json was written by version 1.0.0. Never regenerate it: a change that fails these
-// tests needs a migration.
+// Version 1.0.0 wrote storedData.v1.json, and 1.1.0 added storedData.v1.1.json to it. Never
+// regenerate them: a change that fails these tests needs a migration.
 import { DAY_MS } from '@dutymark/domain';
 import { TEST_DEVICE } from '@dutymark/domain/testing';
 
@@ -8,17 +8,25 @@ import { runScheduledJobs } from '../src/jobs/runScheduledJobs';
 import { getAgencyCollections } from '../src/platform/collections';
 import { getDocuments } from '../src/platform/documents';
 import { createTestBackend } from '../src/testing/createTestBackend';
+import addedData from './testing/storedData.v1.1.json';
 import storedData from './testing/storedData.v1.json';
 
 const { now, agencyId, ownerId, workerId, runningShiftId, documents, phoneStorage } = storedData;
 
 let backend, collections;
+
+function writeDocuments(documentsByPath) {
+  const { firestore } = backend.dependencies;
+  return Promise.all(
+    Object.entries(documentsByPath).map(([path, data]) => firestore.doc(path).set(data)),
+  );
+}
+
 beforeEach(async () => {
   backend = createTestBackend();
   backend.setNow(now);
-  const { firestore } = backend.dependencies;
-  collections = getAgencyCollections(firestore, agencyId);
-  await Promise.all(Object.entries(documents).map(([path, data]) => firestore.doc(path).set(data)));
+  collections = getAgencyCollections(backend.dependencies.firestore, agencyId);
+  await writeDocuments(documents);
 });
 
 function callAs(userId, name, request) {
@@ -100,4 +108,29 @@ it('sends the stored outbox and draft', async () => {
     { request: { type: 'out' }, delivery: { status: 'sent' } },
     { request: { text: 'Unfinished draft.' }, delivery: { status: 'sent' } },
   ]);
+});
+
+describe('with the records of version 1.1.0', () => {
+  beforeEach(() => writeDocuments(addedData.documents));
+
+  it.each([
+    ['omits a carried line from its closed date', '2027-01-09', []],
+    [
+      'counts a carried line on the next date',
+      '2027-01-10',
+      [expect.stringMatching(/,120,2\.00$/)],
+    ],
+  ])('%s', async (_, date, expectedRows) => {
+    const { csv } = await callAs(ownerId, 'exportPayrollSummary', { fromDate: date, toDate: date });
+
+    expect(csv.trimEnd().split('\r\n').slice(1)).toEqual(expectedRows);
+  });
+
+  it('sends a stored email', async () => {
+    await runScheduledJobs(backend.dependencies);
+
+    expect(backend.emails).toContainEqual(
+      expect.objectContaining({ text: expect.stringContaining('Thanks for covering.') }),
+    );
+  });
 });
