@@ -5,7 +5,7 @@ const MAX_ATTEMPT_COUNT = 3;
 const DELIVERY_DELAY_MS = SECOND_MS;
 
 interface ListControls {
-  /** Returns the sum of `revision` over the list. */
+  /** Returns the sum of the checksum field over the list. */
   getLocalSum: () => number;
   fetchServerSum: () => Promise<number>;
   refetchList: () => void;
