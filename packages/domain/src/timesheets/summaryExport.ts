@@ -22,7 +22,7 @@ export interface SummaryExport extends DateRange {
   exportedAt: number;
 }
 
-export function isDateClosed(date: LocalDate, closedPeriods: DateRange[]): boolean {
+function isDateClosed(date: LocalDate, closedPeriods: DateRange[]): boolean {
   return closedPeriods.some((period) => includesDate(period, date));
 }
 
