@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { buildTestMembership } from '@dutymark/domain/testing';
 import { deburr, range } from 'es-toolkit';
 
+import { addWriteTime } from '../../backend/src/platform/addWriteTime';
+
 const FIRST_NAMES =
   'Tom Ines Jon Lena Sami Wei Rosa Şule Ana Bo Grace Omar Maya Kofi Elif Noah Zara Ivan Niamh Luca'.split(
     ' ',
@@ -35,7 +37,7 @@ export function seedPeople(agency, personCount) {
   const batch = agency.dependencies.firestore.batch();
   for (const person of buildPeople(personCount)) {
     const member = buildTestMembership({ ...person, agencyId: agency.id, userId: randomUUID() });
-    batch.set(agency.collections.memberships.doc(member.id), member);
+    batch.set(agency.collections.memberships.doc(member.id), addWriteTime(member));
   }
   return batch.commit();
 }

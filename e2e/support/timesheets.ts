@@ -5,6 +5,8 @@ import { buildTestShift, parseTestTime } from '@dutymark/domain/testing';
 import { expect } from '@playwright/test';
 import { chunk } from 'es-toolkit';
 
+import { addWriteTime } from '../../backend/src/platform/addWriteTime';
+
 function buildClosedShift(
   agency,
   {
@@ -44,8 +46,11 @@ export async function seedClosedShifts(agency, entries) {
   for (const batchShifts of chunk(shifts, 250)) {
     const batch = agency.dependencies.firestore.batch();
     for (const shift of batchShifts) {
-      batch.set(agency.collections.shifts.doc(shift.id), shift);
-      batch.set(agency.collections.timesheetLines.doc(shift.id), buildTimesheetLine(shift));
+      batch.set(agency.collections.shifts.doc(shift.id), addWriteTime(shift));
+      batch.set(
+        agency.collections.timesheetLines.doc(shift.id),
+        addWriteTime(buildTimesheetLine(shift)),
+      );
     }
     await batch.commit();
   }
