@@ -189,3 +189,16 @@ test('shows a former admin no copy of a listed shift', async ({ agency, openPhon
   await expect(phone.getText('This will load as soon as you’re back online.')).toBeVisible();
   await expect(phone.getByRole('heading', 'Details')).toBeHidden();
 });
+
+test('retries a first load that has had no response for 15 s', async ({ agency, openPhone }) => {
+  const { phone } = await openDashboard(agency, openPhone);
+  await phone.page.route(QUERY_URL, () => {});
+  await phone.page.clock.install();
+  await Promise.all([phone.page.waitForRequest(QUERY_URL), phone.openTab('Shifts')]);
+  await phone.page.clock.runFor(16_000);
+  await phone.page.route(QUERY_URL, (route) => route.continue());
+
+  await phone.pressButton('Try again');
+
+  await expect(phone.getText(/^Week: 1 shift/)).toBeVisible();
+});

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@dutymark/domain';
 import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { sendRequest } from '../callFunction';
+import { REQUEST_TIMEOUT_MS, sendRequest } from '../callFunction';
 import { AppError, getErrorDetails } from '../errors';
 import { useLiveQuery, type LiveResult } from '../useLiveQuery';
 import { fetchListState, type ListSource } from './fetchListState';
@@ -13,7 +13,7 @@ const FETCH_TIMEOUT_MS = 2 * MINUTE_MS;
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 const MAX_LAG_MS = 5 * SECOND_MS;
 
-const LAG_ERROR = new AppError('timeout', `The list lags its listener by over ${MAX_LAG_MS} ms.`);
+const SLOW_FETCH_ERROR = new AppError('timeout', 'Timed out waiting for the fetch of a list.');
 
 export interface LiveListOptions<Document> extends ListSource<Document> {
   isEnabled?: boolean;
@@ -32,19 +32,19 @@ export function isListTooLarge(error: Error | null): boolean {
   return getErrorDetails(error).reason === 'list_too_large';
 }
 
-/** Returns an error once a list has lagged for `MAX_LAG_MS` without a change of `updatedAt`. */
-function useLagError(isLagging: boolean, updatedAt: number): Error | null {
+/** Returns an error once `isWaiting` has held for `timeoutMs` without a change of `updatedAt`. */
+function useSlowFetchError(isWaiting: boolean, timeoutMs: number, updatedAt: number): Error | null {
   const [error, setError] = useState<Error | null>(null);
   useEffect(() => {
-    if (!isLagging) {
+    if (!isWaiting) {
       return;
     }
-    const timer = setTimeout(() => setError(LAG_ERROR), MAX_LAG_MS);
+    const timer = setTimeout(() => setError(SLOW_FETCH_ERROR), timeoutMs);
     return () => {
       clearTimeout(timer);
       setError(null);
     };
-  }, [isLagging, updatedAt]);
+  }, [isWaiting, timeoutMs, updatedAt]);
   return error;
 }
 
@@ -90,7 +90,11 @@ export function useLiveList<Document extends ListDocument>({
     notifyOnChangeProps: isHidden ? [] : undefined,
   });
   const isLagging = data !== undefined && data.latestWrites !== listener.data;
-  const lagError = useLagError(isActive && isLagging && isFetching, dataUpdatedAt);
+  const slowFetchError = useSlowFetchError(
+    isActive && isFetching && (data === undefined || isLagging),
+    data === undefined ? REQUEST_TIMEOUT_MS : MAX_LAG_MS,
+    dataUpdatedAt,
+  );
 
   useEffect(() => {
     const { data: state, status, fetchStatus } = getListQuery() ?? {};
@@ -109,11 +113,14 @@ export function useLiveList<Document extends ListDocument>({
 
   return {
     data: data?.documents,
-    error: listener.error ?? error ?? lagError,
+    error: listener.error ?? error ?? slowFetchError,
     updatedAt: error || isLagging ? dataUpdatedAt : listener.updatedAt,
     refetch() {
       listener.refetch();
-      if (isActive) {
+      if (data === undefined && slowFetchError) {
+        // `refetch` would keep waiting for the first request.
+        void queryClient.resetQueries({ queryKey: listKey, exact: true });
+      } else if (isActive) {
         void refetch({ cancelRefetch: false });
       }
     },
